@@ -5,7 +5,7 @@ import { requestJson } from './hub-http';
 const ENTITY_IDS: HubEntityIds = {
   light: 'light.bed_light',
   switch: 'switch.ac',
-  lock: 'lock.front_door',
+  lock: 'lock.basic_lock',
   codeLock: 'lock.back_door',
   garageDoor: 'cover.garage_door',
   alarm: 'alarm_control_panel.security',

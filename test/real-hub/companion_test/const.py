@@ -1,0 +1,3 @@
+"""Constants of the test component."""
+
+DOMAIN = "companion_test"
