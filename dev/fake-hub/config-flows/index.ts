@@ -1,0 +1,4 @@
+import type { Hub } from '../core/hub';
+
+/** Adds config flows and repairs. */
+export const registerConfigFlows: (hub: Hub) => void = () => {};

@@ -1,0 +1,4 @@
+import type { Hub } from '../core/hub';
+
+/** Adds the Lovelace commands. */
+export const registerLovelace: (hub: Hub) => void = () => {};
