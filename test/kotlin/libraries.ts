@@ -1,0 +1,35 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { PROJECT_DIRECTORY, requireCommand, runCommandOrThrow } from '../real-hub/commands';
+
+const LIBRARY_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/kotlin-libraries');
+const COPY_GOAL = 'org.apache.maven.plugins:maven-dependency-plugin:3.11.0:copy';
+
+// Android includes org.json, so code that runs on the phone may use it.
+const ARTIFACTS = ['org.json:json:20260814', 'junit:junit:4.13.2', 'org.hamcrest:hamcrest:3.0'];
+
+/** The JDK of a conda environment ignores the system's certificates, so Maven runs on the system's JDK. */
+function getMavenEnvironment(): NodeJS.ProcessEnv {
+  const { CONDA_PREFIX, JAVA_HOME, PATH = '' } = process.env;
+  if (!CONDA_PREFIX || !JAVA_HOME?.startsWith(CONDA_PREFIX)) return process.env;
+  const directories = PATH.split(path.delimiter).filter((directory) => !directory.startsWith(CONDA_PREFIX));
+  return { ...process.env, JAVA_HOME: undefined, PATH: directories.join(path.delimiter) };
+}
+
+async function fetchArtifact(artifact: string): Promise<string> {
+  const [, name, version] = artifact.split(':');
+  const jarFile = path.join(LIBRARY_DIRECTORY, `${name}-${version}.jar`);
+  if (!fs.existsSync(jarFile)) {
+    requireCommand('mvn', 'Maven');
+    const options = [`-Dartifact=${artifact}`, `-DoutputDirectory=${LIBRARY_DIRECTORY}`];
+    await runCommandOrThrow('mvn', ['--batch-mode', '--quiet', COPY_GOAL, ...options], { env: getMavenEnvironment() });
+  }
+  return jarFile;
+}
+
+/** Downloads the libraries that are not cached yet, and returns the paths of all jar files. */
+export async function fetchLibraries(): Promise<string[]> {
+  const jarFiles: string[] = [];
+  for (const artifact of ARTIFACTS) jarFiles.push(await fetchArtifact(artifact));
+  return jarFiles;
+}
