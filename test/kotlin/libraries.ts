@@ -10,9 +10,11 @@ const ARTIFACTS = ['org.json:json:20260814', 'junit:junit:4.13.2', 'org.hamcrest
 
 /** The JDK of a conda environment ignores the system's certificates, so Maven runs on the system's JDK. */
 function getMavenEnvironment(): NodeJS.ProcessEnv {
-  const { CONDA_PREFIX, JAVA_HOME, PATH = '' } = process.env;
-  if (!CONDA_PREFIX || !JAVA_HOME?.startsWith(CONDA_PREFIX)) return process.env;
-  const directories = PATH.split(path.delimiter).filter((directory) => !directory.startsWith(CONDA_PREFIX));
+  const condaPrefix = process.env.CONDA_PREFIX;
+  if (!condaPrefix || !process.env.JAVA_HOME?.startsWith(condaPrefix)) return process.env;
+  const directories = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .filter((directory) => !directory.startsWith(condaPrefix));
   return { ...process.env, JAVA_HOME: undefined, PATH: directories.join(path.delimiter) };
 }
 

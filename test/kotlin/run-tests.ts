@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { JEST_SCRIPT, PROJECT_DIRECTORY, requireCommand, runCommandOrThrow, runScript } from '../real-hub/commands';
-import { FIXTURE_DIRECTORY_VARIABLE } from './fixtures';
 import { fetchLibraries } from './libraries';
 import { findKotlinFiles, getTestClassNames, isLogicFile, isTestFile } from './sources';
 
@@ -21,7 +20,7 @@ async function writeFixtures(fixtureDirectory: string): Promise<void> {
   fs.mkdirSync(fixtureDirectory);
   const args = [JEST_SCRIPT, '--runInBand', '--passWithNoTests', '\\.fixtures\\.test\\.ts$'];
   await runCommandOrThrow(process.execPath, args, {
-    env: { ...process.env, [FIXTURE_DIRECTORY_VARIABLE]: fixtureDirectory },
+    env: { ...process.env, KOTLIN_FIXTURE_DIRECTORY: fixtureDirectory },
   });
 }
 

@@ -4,9 +4,6 @@ import type { HubCredentials, HubRole } from '../support/hub-login';
 export const HUB_PORT = 8123;
 export const HUB_URL = `http://127.0.0.1:${HUB_PORT}`;
 
-/** The variable in which `npm run test:hub` gives Jest the URL of its control server. */
-export const CONTROL_URL_VARIABLE = 'REAL_HUB_CONTROL_URL';
-
 /** The domain of the component in companion_test/. */
 export const TEST_DOMAIN = 'companion_test';
 

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import os from 'node:os';
 import { requireCommand } from './commands';
 
-const NAMESPACE_VARIABLE = 'REAL_HUB_NETWORK_NAMESPACE';
 const UNSHARE_OPTIONS = ['--user', '--map-root-user', '--net'];
 // Without the multicast route, the hub cannot create its HTTP client.
 const SETUP_SCRIPT = 'ip link set lo up && ip route add 224.0.0.0/4 dev lo && exec "$@"';
@@ -12,7 +11,7 @@ const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 /** The hub opens mDNS sockets and has components that call the internet, so it must not see a network. */
 export function assertNetworkIsolation(): void {
   const interfaceNames = Object.keys(os.networkInterfaces());
-  if (!process.env[NAMESPACE_VARIABLE] || interfaceNames.some((name) => name !== 'lo')) {
+  if (!process.env.REAL_HUB_NETWORK_NAMESPACE || interfaceNames.some((name) => name !== 'lo')) {
     throw new Error(`A real hub runs only inside runInNetworkNamespace. Interfaces: ${interfaceNames.join(', ')}.`);
   }
 }
@@ -28,7 +27,7 @@ export function checkNamespacePrerequisites(): void {
 async function restartScriptInNamespace(): Promise<number> {
   const command = [process.execPath, '--import', 'tsx', ...process.argv.slice(1)];
   const child = spawn('unshare', [...UNSHARE_OPTIONS, 'sh', '-c', SETUP_SCRIPT, 'sh', ...command], {
-    env: { ...process.env, [NAMESPACE_VARIABLE]: '1' },
+    env: { ...process.env, REAL_HUB_NETWORK_NAMESPACE: '1' },
     // The IPC channel closes even when this process receives SIGKILL, which lets the child clean up.
     stdio: ['inherit', 'inherit', 'inherit', 'ipc'],
   });
@@ -43,7 +42,7 @@ async function restartScriptInNamespace(): Promise<number> {
  * `signal` aborts.
  */
 export function runInNetworkNamespace(main: (signal: AbortSignal) => Promise<number>): Promise<number> {
-  if (!process.env[NAMESPACE_VARIABLE]) return restartScriptInNamespace();
+  if (!process.env.REAL_HUB_NETWORK_NAMESPACE) return restartScriptInNamespace();
   const controller = new AbortController();
   for (const event of [...TERMINATION_SIGNALS, 'disconnect']) process.on(event, () => controller.abort());
   return main(controller.signal);

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { JEST_SCRIPT, PROJECT_DIRECTORY, runCommand, runScript } from './commands';
-import { CONTROL_URL_VARIABLE } from './constants';
 import { startControlServer } from './control-server';
 import { furnishHome } from './furnish-home';
 import { ensureHubEnvironment } from './hub-environment';
@@ -20,7 +19,7 @@ async function runTests(signal: AbortSignal): Promise<number> {
   const hub = await RealHub.create({ homeDirectory: path.join(__dirname, 'home'), signal });
   try {
     await furnishHome(hub.admin);
-    const env = { ...process.env, [CONTROL_URL_VARIABLE]: await startControlServer(hub) };
+    const env = { ...process.env, REAL_HUB_CONTROL_URL: await startControlServer(hub) };
     const args = [JEST_SCRIPT, ...JEST_OPTIONS, ...process.argv.slice(2)];
     const exitCode = await runCommand(process.execPath, args, { env, signal });
     if (exitCode !== 0) saveLog(hub);

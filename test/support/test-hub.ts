@@ -1,4 +1,3 @@
-import { CONTROL_URL_VARIABLE } from '../real-hub/constants';
 import { addCleanup } from './cleanup';
 import type { HubBackend } from './hub-backend';
 import { HubClient } from './hub-client';
@@ -70,7 +69,7 @@ export class TestHub extends HubClient {
  * registration and no frontend data.
  */
 export async function startTestHub(): Promise<TestHub> {
-  const controlUrl = process.env[CONTROL_URL_VARIABLE];
+  const controlUrl = process.env.REAL_HUB_CONTROL_URL;
   const hub = new TestHub(controlUrl ? await attachRealBackend(controlUrl) : await startFakeBackend());
   addCleanup(() => hub.closeClients());
   await restoreInitialStates(hub, hub.entityIds);
