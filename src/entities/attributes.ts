@@ -1,0 +1,37 @@
+import type { EntityState } from './entity-state';
+
+type AttributeSource = Pick<EntityState, 'attributes'>;
+
+/** An entity in the state `unknown` is available: the hub accepts its services. */
+export function isAvailable(entity: Pick<EntityState, 'state'>): boolean {
+  return entity.state !== 'unavailable';
+}
+
+export function getNumberAttribute(entity: AttributeSource, name: string): number | null {
+  const value = entity.attributes[name];
+  return typeof value === 'number' && Number.isFinite(value) ? value : null;
+}
+
+export function getStringAttribute(entity: AttributeSource, name: string): string | null {
+  const value = entity.attributes[name];
+  return typeof value === 'string' ? value : null;
+}
+
+/** Omits the items that are not strings. */
+export function getStringListAttribute(entity: AttributeSource, name: string): string[] {
+  const value = entity.attributes[name];
+  return Array.isArray(value) ? value.filter((item) => typeof item === 'string') : [];
+}
+
+export function getBooleanAttribute(entity: AttributeSource, name: string): boolean | null {
+  const value = entity.attributes[name];
+  return typeof value === 'boolean' ? value : null;
+}
+
+export function getDeviceClass(entity: AttributeSource): string | null {
+  return getStringAttribute(entity, 'device_class');
+}
+
+export function hasFeature(entity: AttributeSource, bit: number): boolean {
+  return ((getNumberAttribute(entity, 'supported_features') ?? 0) & bit) !== 0;
+}
