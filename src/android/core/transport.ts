@@ -4,7 +4,7 @@ import type { RawSocket, SocketHandlers, Transport } from '../../platform/core';
 
 type ReactNativeWebSocket = new (
   url: string,
-  protocols: null,
+  protocols: undefined,
   options: { headers: Record<string, string> },
 ) => WebSocket;
 
@@ -36,7 +36,7 @@ function openSocket(url: string, headers: Record<string, string>, handlers: Sock
   if (!areHeadersValid(headers)) return createFailedSocket(handlers);
 
   // The DOM type of the constructor lacks React Native's third parameter.
-  const socket = new (WebSocket as ReactNativeWebSocket)(url, null, { headers });
+  const socket = new (WebSocket as ReactNativeWebSocket)(url, undefined, { headers });
   let isClosed = false;
 
   // The native close() has no effect on a connecting socket, which can therefore open after it was abandoned.

@@ -1,0 +1,5 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+const withTv: ConfigPlugin = (config) => config;
+
+export default withTv;
