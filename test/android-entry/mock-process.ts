@@ -1,0 +1,14 @@
+/** One run of the app's process. A mock uses it to release resources and to silence a process that has exited. */
+export class MockProcess {
+  isRunning = true;
+  private readonly exitListeners: (() => void)[] = [];
+
+  onExit(listener: () => void): void {
+    this.exitListeners.push(listener);
+  }
+
+  exit(): void {
+    this.isRunning = false;
+    for (const listener of this.exitListeners.splice(0)) listener();
+  }
+}
