@@ -4,7 +4,7 @@ import { createServiceCall } from '../service-call';
 import { getTableValue } from '../table';
 import { createStatePredictor, POWER_BEHAVIOR, type DomainDefinition } from './definition';
 
-const BUTTON_ICONS = { identify: 'crosshairs-question', restart: 'restart', update: 'package-up' };
+export const BUTTON_ICONS = { identify: 'crosshairs-question', restart: 'restart', update: 'package-up' };
 
 export const AUTOMATION: DomainDefinition = {
   ...POWER_BEHAVIOR,

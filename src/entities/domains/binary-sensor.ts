@@ -23,7 +23,7 @@ const DEFAULT_CLASS: BinarySensorClass = {
   tone: 'on',
 };
 
-const CLASSES: Table<BinarySensorClass> = {
+export const BINARY_SENSOR_CLASSES: Table<BinarySensorClass> = {
   battery: { labels: ['Low', 'Normal'], icons: ['battery-alert-variant-outline', 'battery'], tone: 'alert' },
   battery_charging: { labels: ['Charging', 'Not charging'], icons: ['battery-charging', 'battery'], tone: 'on' },
   carbon_monoxide: { labels: DETECTED, icons: ['smoke-detector-alert', 'smoke-detector'], tone: 'alert' },
@@ -55,7 +55,7 @@ const CLASSES: Table<BinarySensorClass> = {
 };
 
 function getSensorClass(sensor: EntityState): BinarySensorClass {
-  return getTableValue(CLASSES, getDeviceClass(sensor)) ?? DEFAULT_CLASS;
+  return getTableValue(BINARY_SENSOR_CLASSES, getDeviceClass(sensor)) ?? DEFAULT_CLASS;
 }
 
 export const BINARY_SENSOR: DomainDefinition = {

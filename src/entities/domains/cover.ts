@@ -7,7 +7,7 @@ import type { ServiceCall } from '../service-call';
 import { getTableValue, type Table } from '../table';
 import { createSupportedCall, createTransitionPredictor, type DomainDefinition } from './definition';
 
-const COVER_ICONS: Table<{ open: string; closed: string }> = {
+export const COVER_ICONS: Table<{ open: string; closed: string }> = {
   awning: { open: 'awning-outline', closed: 'awning' },
   blind: { open: 'blinds-horizontal', closed: 'blinds-horizontal-closed' },
   curtain: { open: 'curtains', closed: 'curtains-closed' },

@@ -10,7 +10,12 @@ import {
   type DomainDefinition,
 } from './definition';
 
-const MEDIA_PLAYER_ICONS = { tv: 'television', speaker: 'speaker', receiver: 'audio-video', projector: 'projector' };
+export const MEDIA_PLAYER_ICONS = {
+  tv: 'television',
+  speaker: 'speaker',
+  receiver: 'audio-video',
+  projector: 'projector',
+};
 
 export const MEDIA_PLAYER: DomainDefinition = {
   label: 'Media players',

@@ -10,7 +10,7 @@ const MAX_DEFAULT_PRECISION = 3;
 const SECONDS_PER_UNIT: Table<number> = { s: 1, min: 60, h: 3600, d: 86_400 };
 const TEMPORAL_CLASSES = new Set(['date', 'timestamp', 'uptime']);
 
-const SENSOR_ICONS: Table<string> = {
+export const SENSOR_ICONS: Table<string> = {
   apparent_power: 'flash',
   aqi: 'air-filter',
   atmospheric_pressure: 'gauge',

@@ -6,7 +6,7 @@ import type { DomainDefinition } from './definition';
 
 const DEFAULT_ICON = 'weather-partly-cloudy';
 
-const CONDITIONS: Table<{ label: string; icon: string }> = {
+export const WEATHER_CONDITIONS: Table<{ label: string; icon: string }> = {
   'clear-night': { label: 'Clear night', icon: 'weather-night' },
   cloudy: { label: 'Cloudy', icon: 'weather-cloudy' },
   exceptional: { label: 'Exceptional', icon: 'alert-circle-outline' },
@@ -26,14 +26,14 @@ const CONDITIONS: Table<{ label: string; icon: string }> = {
 
 /** `condition` is the state of a weather entity or the `condition` of a forecast. */
 export function getWeatherIcon(condition: string): string {
-  return getTableValue(CONDITIONS, condition)?.icon ?? DEFAULT_ICON;
+  return getTableValue(WEATHER_CONDITIONS, condition)?.icon ?? DEFAULT_ICON;
 }
 
 export const WEATHER: DomainDefinition = {
   label: 'Weather',
   icon: DEFAULT_ICON,
   getIcon: (weather) => getWeatherIcon(weather.state),
-  getStateLabel: (_, state) => getTableValue(CONDITIONS, state)?.label,
+  getStateLabel: (_, state) => getTableValue(WEATHER_CONDITIONS, state)?.label,
   getSummary(weather, stateLabel, { locale }) {
     const temperature = getNumberAttribute(weather, 'temperature');
     return joinSummary(stateLabel, temperature === null ? null : formatDegrees(temperature, locale));

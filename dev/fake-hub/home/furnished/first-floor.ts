@@ -107,6 +107,11 @@ export function createOfficeDevices(): DeviceWithEntities[] {
         { category: 'diagnostic' },
       ),
     ]),
+    createAreaDevice('office', 'Office Presence sensor', 'homekit_controller', 'Presence sensor', [
+      createBinarySensor('Office Occupancy', 'occupancy', 'off'),
+      createSensor('office_illuminance', 'Office Illuminance', 'illuminance', 212),
+      createSensor('office_presence_signal', 'Office Presence sensor Signal strength', 'signal_strength', -49),
+    ]),
     createThermometer('Office', { temperature: 20.6, humidity: 44, battery: 96 }),
   ];
 }

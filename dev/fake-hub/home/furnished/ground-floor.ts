@@ -135,6 +135,8 @@ export function createHallwayDevices(): DeviceWithEntities[] {
         { supported_features: 1 },
         { ageSeconds: 25 * MINUTE_SECONDS },
       ),
+      createSensor('front_door_signal', 'Front door Signal strength', 'signal_strength', -58),
+      createEntity('switch.front_door_keypad_sound', 'Front door Keypad sound', 'off', {}, { category: 'config' }),
       createSensor('front_door_battery', 'Front door Battery', 'battery', 64),
     ]),
     createThermometer('Hallway', { temperature: 19.8, humidity: 51, battery: 73 }),
@@ -212,6 +214,10 @@ export function createKitchenDevices(nowMs: number): DeviceWithEntities[] {
         fan_speed_list: ['quiet', 'balanced', 'turbo'],
       }),
     ]),
+    createAreaDevice('kitchen', 'Kitchen Smoke alarm', 'zwave_js', 'Smoke sensor', [
+      createBinarySensor('Kitchen Smoke', 'smoke', 'off'),
+      createSensor('kitchen_smoke_battery', 'Kitchen Smoke alarm Battery', 'battery', 100),
+    ]),
     createThermometer('Kitchen', { temperature: 22.1, humidity: 54, battery: 91 }),
   ];
 }
@@ -247,81 +253,10 @@ export function createUtilityRoomDevices(): DeviceWithEntities[] {
         available_tones: ['alarm', 'chime', 'fire'],
       }),
     ]),
+    createAreaDevice('utility_room', 'Washing machine', 'matter', 'Energy plug', [
+      createBinarySensor('Washing machine', 'running', 'off'),
+      createSensor('washing_machine_energy', 'Washing machine Energy', 'energy', 187.6),
+    ]),
     createThermometer('Utility room', { temperature: 17.6, humidity: 58, battery: 55 }),
-  ];
-}
-
-export function createGardenDevices(nowMs: number): DeviceWithEntities[] {
-  return [
-    createAreaDevice('garden', 'Garden Path lights', 'zha', 'Outdoor relay', [
-      createEntity(
-        'light.garden_path',
-        'Garden Path lights',
-        'off',
-        { supported_color_modes: ['onoff'], color_mode: null, supported_features: 0 },
-        { icon: 'mdi:outdoor-lamp' },
-      ),
-    ]),
-    createAreaDevice('garden', 'Pond pump', 'zha', 'Outdoor plug', [
-      createEntity(
-        'switch.pond_pump',
-        'Pond pump',
-        'unavailable',
-        {},
-        { icon: 'mdi:pump', ageSeconds: 26 * HOUR_SECONDS },
-      ),
-      {
-        ...createSensor('pond_pump_power', 'Pond pump Power', 'power', 0, {
-          category: 'diagnostic',
-          ageSeconds: 26 * HOUR_SECONDS,
-        }),
-        state: 'unavailable',
-      },
-    ]),
-    createAreaDevice('garden', 'Garden Irrigation', 'thread', 'Water controller', [
-      createEntity('valve.garden_irrigation', 'Garden Irrigation', 'closed', {
-        device_class: 'water',
-        supported_features: 15,
-        current_position: 0,
-      }),
-      createEntity('number.garden_watering_time', 'Garden Watering time', '15.0', {
-        min: 5,
-        max: 60,
-        step: 5,
-        mode: 'slider',
-        unit_of_measurement: 'min',
-      }),
-    ]),
-    createAreaDevice('garden', 'Garden Mower', 'bluetooth', 'Robot mower', [
-      createEntity('lawn_mower.garden', 'Garden Mower', 'docked', { supported_features: 15 }),
-    ]),
-    createAreaDevice('garden', 'Doorbell', 'reolink', 'Video doorbell', [
-      createEntity('camera.doorbell', 'Doorbell', 'streaming', {
-        supported_features: 3,
-        entity_picture: createPictureUrl('camera', 'camera.doorbell'),
-      }),
-      createEntity('image.last_visitor', 'Last visitor', formatPastTimestamp(nowMs, 4 * HOUR_SECONDS), {
-        entity_picture: createPictureUrl('image', 'image.last_visitor'),
-      }),
-      createEntity('button.doorbell_chime', 'Doorbell Chime', 'unknown', {}, { icon: 'mdi:bell-ring' }),
-      createEntity(
-        'update.doorbell_firmware',
-        'Doorbell Firmware',
-        'on',
-        {
-          device_class: 'firmware',
-          supported_features: 5,
-          installed_version: '3.0.4',
-          latest_version: '3.1.0',
-          skipped_version: null,
-          in_progress: false,
-          update_percentage: null,
-          release_summary: 'Sharper night vision.',
-          release_url: null,
-        },
-        { category: 'config' },
-      ),
-    ]),
-    createThermometer('Garden', { temperature: 11.8, humidity: 78, battery: 47 }),
   ];
 }

@@ -1,8 +1,8 @@
 import { createSlug } from '../entity-factories';
 import type { FakeArea, FakeHome } from '../types';
 import { createBathroomDevices, createBedroomDevices, createOfficeDevices } from './first-floor';
+import { createGardenDevices } from './garden';
 import {
-  createGardenDevices,
   createHallwayDevices,
   createKitchenDevices,
   createLivingRoomDevices,

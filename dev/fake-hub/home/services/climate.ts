@@ -4,12 +4,11 @@ import {
   checkRange,
   createFailure,
   createNumberField,
-  createSelectField,
+  createStateField,
   defineOptionService,
   definePowerServices,
   PERCENT_FIELD,
   requireField,
-  TEXT_FIELD,
   type Attributes,
   type DomainServices,
   type ServiceData,
@@ -75,7 +74,7 @@ export const CLIMATE_SERVICES: Record<string, DomainServices> = {
       apply: setClimateTemperature,
     },
     set_hvac_mode: {
-      fields: { hvac_mode: createSelectField(['off', 'auto', 'cool', 'dry', 'fan_only', 'heat_cool', 'heat']) },
+      fields: { hvac_mode: requireField(createStateField()) },
       apply: (entity, data) =>
         checkOption(entity, 'hvac_modes', data.hvac_mode) ?? setHvacMode(entity, String(data.hvac_mode)),
     },
@@ -95,7 +94,7 @@ export const CLIMATE_SERVICES: Record<string, DomainServices> = {
     },
     set_operation_mode: {
       features: 2,
-      fields: { operation_mode: requireField(TEXT_FIELD) },
+      fields: { operation_mode: requireField(createStateField()) },
       apply: (entity, data) =>
         checkOption(entity, 'operation_list', data.operation_mode) ?? setOperationMode(String(data.operation_mode)),
     },

@@ -44,6 +44,11 @@ export function createSelectField(options: string[]): FieldDescription {
   return { selector: { select: { options, multiple: false, custom_value: false, sort: false } } };
 }
 
+/** A choice among the values of `attribute`, or among the entity's states without it. */
+export function createStateField(attribute?: string): FieldDescription {
+  return { selector: { state: attribute ? { attribute } : { hide_states: ['unavailable', 'unknown'] } } };
+}
+
 export function requireField(field: FieldDescription): FieldDescription {
   return { ...field, required: true };
 }
@@ -93,7 +98,7 @@ export function defineAttributeService(name: string, field: FieldDescription, fe
 export function defineOptionService(name: string, listName: string, features: number): ServiceDefinition {
   return {
     features,
-    fields: { [name]: requireField(TEXT_FIELD) },
+    fields: { [name]: requireField(createStateField(name)) },
     apply: (entity, data) => checkOption(entity, listName, data[name]) ?? { attributes: { [name]: data[name] } },
   };
 }
@@ -106,7 +111,7 @@ export function definePowerServices(
     turn_on: turnOn,
     turn_off: turnOff,
     toggle: {
-      ...turnOn,
+      features: turnOn.features,
       apply: (entity, data, nowMs) => (entity.state === 'off' ? turnOn : turnOff).apply(entity, data, nowMs),
     },
   };

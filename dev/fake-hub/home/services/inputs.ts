@@ -2,6 +2,7 @@ import {
   checkOption,
   checkRange,
   createFailure,
+  createStateField,
   formatTimestamp,
   requireField,
   TEXT_FIELD,
@@ -15,13 +16,14 @@ import {
 } from './definition';
 
 const NUMBER_FIELD: FieldDescription = { required: true, selector: { number: { mode: 'box', step: 0.001 } } };
+const DURATION_FIELD: FieldDescription = { selector: { duration: {} } };
 const DATE_FIELD: FieldDescription = { selector: { date: {} } };
 const TIME_FIELD: FieldDescription = { selector: { time: {} } };
 const DATETIME_FIELD: FieldDescription = { selector: { datetime: {} } };
 
 const selectServices: DomainServices = {
   select_option: {
-    fields: { option: requireField(TEXT_FIELD) },
+    fields: { option: requireField(createStateField()) },
     apply: (entity, data) => checkOption(entity, 'options', data.option) ?? { state: String(data.option) },
   },
 };
@@ -64,8 +66,12 @@ function setInputDatetime({ state, attributes }: ServiceEntity, data: ServiceDat
   return { state: [attributes.has_date && date, attributes.has_time && time].filter(Boolean).join(' ') };
 }
 
-/** Parses a number of seconds or `[-]H:MM:SS`. */
+/** Parses a number of seconds, `[-]H:MM:SS` or `{ hours, minutes, seconds }`. */
 function parseSeconds(duration: unknown): number {
+  if (typeof duration === 'object') {
+    const { hours = 0, minutes = 0, seconds = 0 }: ServiceData = { ...duration };
+    return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+  }
   const text = String(duration);
   const seconds = text
     .replace('-', '')
@@ -145,7 +151,7 @@ export const INPUT_SERVICES: Record<string, DomainServices> = {
     set_datetime: { fields: { date: TEXT_FIELD, time: TIME_FIELD, datetime: TEXT_FIELD }, apply: setInputDatetime },
   },
   timer: {
-    start: { fields: { duration: TEXT_FIELD }, apply: startTimer },
+    start: { fields: { duration: DURATION_FIELD }, apply: startTimer },
     pause: {
       apply: (entity, _, nowMs) =>
         entity.state === 'active'
@@ -158,7 +164,7 @@ export const INPUT_SERVICES: Record<string, DomainServices> = {
     cancel: stopTimerService,
     finish: stopTimerService,
     change: {
-      fields: { duration: requireField(TEXT_FIELD) },
+      fields: { duration: requireField(DURATION_FIELD) },
       apply: (entity, data, nowMs) => {
         if (entity.state !== 'active') return createFailure(`${entity.entityId} is not active`, 'home_assistant_error');
         const seconds = getRemainingSeconds(entity, nowMs) + parseSeconds(data.duration);

@@ -3,6 +3,7 @@ import {
   checkOption,
   createNumberField,
   createSelectField,
+  createStateField,
   defineAttributeService,
   definePowerServices,
   defineStateService,
@@ -93,7 +94,7 @@ export const POWER_SERVICES: Record<string, DomainServices> = {
         color_temp_kelvin: { selector: { color_temp: { unit: 'kelvin', min: 2000, max: 6500 } } },
         rgb_color: { selector: { color_rgb: {} } },
         hs_color: OBJECT_FIELD,
-        effect: TEXT_FIELD,
+        effect: createStateField('effect'),
         transition: createNumberField(0, 300, 1, 'seconds'),
       },
       apply: turnOnLight,
@@ -123,7 +124,7 @@ export const POWER_SERVICES: Record<string, DomainServices> = {
     set_direction: defineAttributeService('direction', createSelectField(['forward', 'reverse']), 4),
     set_preset_mode: {
       features: 8,
-      fields: { preset_mode: requireField(TEXT_FIELD) },
+      fields: { preset_mode: requireField(createStateField('preset_mode')) },
       apply: (entity, { preset_mode }) =>
         checkOption(entity, 'preset_modes', preset_mode) ?? { state: 'on', attributes: { preset_mode } },
     },
