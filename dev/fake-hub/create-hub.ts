@@ -1,3 +1,4 @@
+import { registerAlertQueue } from './alert-queue';
 import { registerConfig } from './api/config';
 import { registerEntityServices } from './api/entity-services';
 import { registerEvents } from './api/events';
@@ -32,6 +33,7 @@ const MODULES = [
   registerTags,
   registerWebhooks,
   registerMobileApp,
+  registerAlertQueue,
   registerHistory,
   registerAssist,
   registerConfigFlows,

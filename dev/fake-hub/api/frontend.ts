@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import * as z from 'zod/mini';
 import type { Hub } from '../core/hub';
 import { toIdList } from '../core/values';
-import { TRANSLATIONS } from '../home';
+import { SERVICE_TRANSLATIONS, TRANSLATIONS } from '../home';
 import type { CommandContext } from '../transport/command-registry';
 
 const SYSTEM_OWNER = 'system';
@@ -45,7 +45,8 @@ function registerStorage(hub: Hub): void {
 
 export function registerFrontend(hub: Hub): void {
   registerStorage(hub);
-  for (const [key, text] of Object.entries(TRANSLATIONS)) hub.translations.set(key, text);
+  for (const [key, text] of Object.entries({ ...TRANSLATIONS, ...SERVICE_TRANSLATIONS }))
+    hub.translations.set(key, text);
 
   hub.commands.add(
     'frontend/get_translations',

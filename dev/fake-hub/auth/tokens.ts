@@ -22,6 +22,10 @@ function createTokenResponse(hub: Hub, token: RefreshToken, includesRefreshToken
   });
 }
 
+function isValidVerifier(verifier: string, challenge: string | undefined): boolean {
+  return /^[\w.~-]{43,128}$/.test(verifier) && createHash('sha256').update(verifier).digest('base64url') === challenge;
+}
+
 function exchangeCode(hub: Hub, form: URLSearchParams, url: URL): HttpResponse {
   const clientId = form.get('client_id') ?? '';
   if (!isValidClientId(clientId, url)) return createErrorResponse('invalid_request', 'Invalid client id');
@@ -32,7 +36,7 @@ function exchangeCode(hub: Hub, form: URLSearchParams, url: URL): HttpResponse {
   if ((verifier === null) !== (authorization.codeChallenge === undefined)) {
     return createErrorResponse('invalid_request', 'code_verifier must be sent if and only if code_challenge was');
   }
-  if (verifier !== null && createHash('sha256').update(verifier).digest('base64url') !== authorization.codeChallenge) {
+  if (verifier !== null && !isValidVerifier(verifier, authorization.codeChallenge)) {
     return createErrorResponse('invalid_grant', 'Invalid code verifier');
   }
   if (hub.faults.isLocalOnlyUserRefused) return createLocalOnlyResponse();

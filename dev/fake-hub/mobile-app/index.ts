@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { HubUser } from '../auth/users';
+import { createEntityId } from '../core/entity-id';
 import type { Hub } from '../core/hub';
 import { createId, parseJson } from '../core/values';
 import { describeIssues } from '../transport/command-registry';
@@ -7,7 +8,6 @@ import { createJsonResponse, requireToken } from '../transport/router';
 import { updateLocation } from './location';
 import { appDataSchema, registerPush, updateNotifyService } from './notify';
 import {
-  createEntityId,
   getCloudUrls,
   removeRegistration,
   saveDevice,

@@ -50,16 +50,6 @@ export function getCloudUrls(
   return { cloudhook_url: cloudhookBaseUrl && cloudhookBaseUrl + webhookId, remote_ui_url: remoteUiUrl };
 }
 
-/** Returns `<domain>.<slug of name>`, with a numeric suffix when that id is in use. */
-export function createEntityId(hub: Hub, domain: string, name: string): string {
-  const baseId = `${domain}.${slugify(name)}`;
-  let entityId = baseId;
-  for (let suffix = 2; hub.states.get(entityId) || hub.registries.entities.get(entityId); suffix += 1) {
-    entityId = `${baseId}_${suffix}`;
-  }
-  return entityId;
-}
-
 export function saveDevice(hub: Hub, { hubDeviceId, configEntryId, info }: Registration): void {
   hub.registries.devices.set({
     ...hub.registries.devices.get(hubDeviceId),

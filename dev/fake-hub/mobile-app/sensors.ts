@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { jsonObjectSchema } from '../api/events';
+import { createEntityId } from '../core/entity-id';
 import type { Hub } from '../core/hub';
 import { getDomain, type JsonObject } from '../core/values';
 import { describeIssues } from '../transport/command-registry';
-import { createEntityId, type Registration, type Sensor } from './registration';
+import type { Registration, Sensor } from './registration';
 
 const DEFAULT_ICON = 'mdi:cellphone';
 
