@@ -21,7 +21,7 @@ let currentProcess: MockProcess | undefined;
  * Ends the previous process and starts one with an empty module registry and every mock installed.
  * Load the code under test with `require` after this call. The process ends with the test.
  */
-export function startAndroidProcess(): void {
+export function startAndroidProcess(): MockProcess {
   currentProcess?.exit();
   const process = new MockProcess();
   currentProcess = process;
@@ -30,6 +30,7 @@ export function startAndroidProcess(): void {
   jest.resetModules();
   installNativeModules(process);
   for (const mockFile of mockFiles) mockFile.installMock?.(process);
+  return process;
 }
 
 /** Starts a process that runs only the core adapters. */

@@ -3,12 +3,13 @@ export class MockProcess {
   isRunning = true;
   private readonly exitListeners: (() => void)[] = [];
 
+  /** Listeners run in reverse order of registration. */
   onExit(listener: () => void): void {
     this.exitListeners.push(listener);
   }
 
   exit(): void {
     this.isRunning = false;
-    for (const listener of this.exitListeners.splice(0)) listener();
+    for (const listener of this.exitListeners.splice(0).reverse()) listener();
   }
 }

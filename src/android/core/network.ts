@@ -1,14 +1,18 @@
 import { CompanionCore } from '../../../modules/companion-core';
+import { createObservableValue } from '../../common/observable-value';
 import type { NetworkState, Observable } from '../../platform/core';
-import { createObservable } from './observable';
 
 function isSameNetworkState(first: NetworkState, second: NetworkState): boolean {
   return first.networkId === second.networkId && first.type === second.type && first.ssid === second.ssid;
 }
 
 export function observeNetwork(isForeground: Observable<boolean>): Observable<NetworkState> {
-  const network = createObservable(CompanionCore.getNetworkState(), isSameNetworkState);
-  const refreshState = (): void => network.set(CompanionCore.getNetworkState());
+  const network = createObservableValue(CompanionCore.getNetworkState());
+
+  function refreshState(): void {
+    const state = CompanionCore.getNetworkState();
+    if (!isSameNetworkState(state, network.get())) network.set(state);
+  }
 
   CompanionCore.addListener('onNetworkChange', refreshState);
   // A command can resume a frozen process before the network callbacks that it missed are delivered.
