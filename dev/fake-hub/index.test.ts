@@ -80,6 +80,14 @@ it('turns on the members of a scene', async () => {
   expect(hub.getState(LIGHT_ID)?.state).toBe('on');
 });
 
+it('unlocks a group of locks when one member unlocks', async () => {
+  const { hub } = await startFakeSession();
+
+  hub.setState('lock.front_door', 'unlocked');
+
+  expect(hub.getState('group.entrance')?.state).toBe('unlocked');
+});
+
 it('allows a preflight from any origin', async () => {
   const { hub } = await startFakeSession();
 

@@ -7,6 +7,11 @@ import { applyService, SERVICE_DESCRIPTIONS } from '../home';
 
 const GENERIC_SERVICES = ['turn_on', 'turn_off', 'toggle'];
 const ADMIN_DOMAINS = ['update'];
+const GROUP_STATES = [
+  { active: 'on', inactive: 'off' },
+  { active: 'unlocked', inactive: 'locked' },
+  { active: 'open', inactive: 'closed' },
+];
 
 function getMemberIds(hub: Hub, entityId: string): string[] {
   return resolveTargets(hub, { entity_id: toIdList(hub.states.get(entityId)?.attributes.entity_id) });
@@ -46,15 +51,16 @@ function callEntityService(hub: Hub, call: ServiceCall): void {
   }
 }
 
-/** Sets each on/off group to `on` while any of its members is on. */
+/** A group is in its active state while any of its members is. */
 function updateGroups(hub: Hub, groupIds: string[], changedEntityId: string): void {
   for (const groupId of groupIds) {
     const group = hub.states.get(groupId);
-    if (!group || !['on', 'off'].includes(group.state)) continue;
+    const states = GROUP_STATES.find(({ active, inactive }) => group?.state === active || group?.state === inactive);
+    if (!group || !states) continue;
     const memberIds = toIdList(group.attributes.entity_id);
     if (!memberIds.includes(changedEntityId)) continue;
-    const isAnyMemberOn = memberIds.some((memberId) => hub.states.get(memberId)?.state === 'on');
-    hub.states.set(groupId, isAnyMemberOn ? 'on' : 'off', group.attributes);
+    const isAnyMemberActive = memberIds.some((memberId) => hub.states.get(memberId)?.state === states.active);
+    hub.states.set(groupId, isAnyMemberActive ? states.active : states.inactive, group.attributes);
   }
 }
 
