@@ -8,6 +8,7 @@ from homeassistant.helpers.typing import ConfigType
 
 from .config_flow import register_discovery_service
 from .const import DOMAIN
+from .passwords import register_password_service
 from .reset import remove_test_data
 from .speech import add_speech_engine
 from .states import StateChangeEmitter, register_past_states_service
@@ -18,6 +19,7 @@ CONFIG_SCHEMA = cv.empty_config_schema(DOMAIN)
 async def async_setup(hass: HomeAssistant, config: ConfigType) -> bool:
     """Register the services and the speech-to-text entity."""
     register_discovery_service(hass)
+    register_password_service(hass)
     register_past_states_service(hass)
     emitter = StateChangeEmitter(hass)
     emitter.register_services()
