@@ -8,9 +8,10 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
-/** The directories of src/ that each directory may import. docs/architecture.md explains the order. */
+/** The directories of src/ that each directory may import, besides common. docs/architecture.md explains the order. */
 const ALLOWED_IMPORTS = {
   platform: [],
+  common: ['platform'],
   entities: [],
   ui: ['entities'],
   hub: ['platform'],
@@ -26,7 +27,7 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
   target: `./src/${directory}`,
   from: './src',
-  except: [directory, ...allowedDirectories].map((name) => `./${name}`),
+  except: [...new Set([directory, 'common', ...allowedDirectories])].map((name) => `./${name}`),
   message: `src/${directory} may import only: ${allowedDirectories.join(', ') || 'itself'}.`,
 }));
 
@@ -95,7 +96,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-import-type-side-effects': 'error',
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': ['error', { allowedNames: ['run'] }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
@@ -121,7 +122,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/{platform,entities,hub,storage,connection,actions}/**', 'src/features/*/service.ts'],
+    files: ['src/{platform,common,entities,hub,storage,connection,actions}/**', 'src/features/*/service.ts'],
     ignores: [...TEST_FILES, 'src/platform/**/*views.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_PACKAGES, UI_PACKAGES, NODE_MODULES] }] },
   },

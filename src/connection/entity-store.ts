@@ -1,0 +1,168 @@
+import { AppError } from '../common/app-error';
+import { Emitter } from '../common/emitter';
+import { isObject } from '../common/parse';
+import { applyPrediction, type EntityState, type StatePrediction } from '../entities/entity-state';
+import type { Scheduler, Unsubscribe } from '../platform/core';
+import type { CacheTable } from '../storage/cache';
+import { CachedMap } from '../storage/cached-map';
+import {
+  applyDifference,
+  type CompressedState,
+  expandState,
+  isCompressedState,
+  isSameState,
+  toCachedState,
+} from './compressed-state';
+
+export const MAX_ENTITY_COUNT = 50_000;
+
+/** The states of one hub: live while the socket is open, otherwise as last known. */
+export class EntityStore {
+  /** Emits the id of an entity whose state or prediction changed outside a snapshot. */
+  readonly onEntityChange = new Emitter<string>();
+  /** Emits after a snapshot, and when entities are added or removed. Any state may have changed. */
+  readonly onBulkChange = new Emitter();
+  private readonly states: CachedMap<CompressedState>;
+  private readonly expandedStates = new Map<string, EntityState>();
+  private readonly predictedStates = new Map<string, EntityState>();
+  private readonly emitters = new Map<string, Emitter>();
+
+  constructor(
+    table: CacheTable,
+    private readonly scheduler: Scheduler,
+  ) {
+    const decode = (value: unknown): CompressedState | undefined => (isCompressedState(value) ? value : undefined);
+    this.states = new CachedMap({ table, scheduler, decode, encode: toCachedState });
+  }
+
+  /** The state to show: the prediction while a call is pending, else the hub's. Keeps its identity until it changes. */
+  get(entityId: string): EntityState | undefined {
+    return this.predictedStates.get(entityId) ?? this.getReported(entityId);
+  }
+
+  /** The state that the hub last reported. */
+  getReported(entityId: string): EntityState | undefined {
+    const expandedState = this.expandedStates.get(entityId);
+    if (expandedState) return expandedState;
+    const state = this.states.get(entityId);
+    if (!state) return undefined;
+    const entity = expandState(entityId, state);
+    this.expandedStates.set(entityId, entity);
+    return entity;
+  }
+
+  /** Every entity id. Before the first snapshot this reads the whole cache, so keep it off the start-up path. */
+  getEntityIds(): string[] {
+    return [...this.states.getAll().keys()];
+  }
+
+  subscribe(entityId: string, listener: () => void): Unsubscribe {
+    const emitter = this.emitters.get(entityId) ?? new Emitter();
+    this.emitters.set(entityId, emitter);
+    const unsubscribe = emitter.subscribe(listener);
+    return () => {
+      unsubscribe();
+      if (emitter.listenerCount === 0 && this.emitters.get(entityId) === emitter) this.emitters.delete(entityId);
+    };
+  }
+
+  /** Shows `prediction` until the entity's next change, or until the returned function is called. */
+  showPrediction(entityId: string, prediction: StatePrediction): Unsubscribe {
+    const entity = this.get(entityId);
+    const predictedState = entity && applyPrediction(entity, prediction, this.scheduler.getTimeMs());
+    if (predictedState) {
+      this.predictedStates.set(entityId, predictedState);
+      this.notifyEntity(entityId);
+    }
+    return () => {
+      if (!predictedState || this.predictedStates.get(entityId) !== predictedState) return;
+      this.predictedStates.delete(entityId);
+      this.notifyEntity(entityId);
+    };
+  }
+
+  /** Replaces all states with those of a complete snapshot. Throws `tooManyEntities` and keeps the old ones. */
+  replaceStates(snapshot: Record<string, unknown>): void {
+    const states = parseSnapshot(snapshot);
+    const changedIds = [...new Set([...this.expandedStates.keys(), ...this.emitters.keys()])].filter((entityId) => {
+      const previous = this.states.get(entityId);
+      const current = states.get(entityId);
+      return !previous || !current || !isSameState(previous, current);
+    });
+    this.states.replaceAll(states, isSameState);
+    this.notifyBulkChange(changedIds);
+  }
+
+  /** Adds or overwrites the states of a partial snapshot. */
+  mergeStates(snapshot: Record<string, unknown>): void {
+    const changedIds: string[] = [];
+    for (const [entityId, state] of parseSnapshot(snapshot)) {
+      const previous = this.states.get(entityId);
+      if (previous && isSameState(previous, state) && JSON.stringify(previous.a) === JSON.stringify(state.a)) continue;
+      this.states.set(entityId, state);
+      changedIds.push(entityId);
+    }
+    if (changedIds.length > 0) this.notifyBulkChange(changedIds);
+  }
+
+  /** Applies a `subscribe_entities` event that follows the snapshot. */
+  applyEvent({ a: additions, c: differences, r: removals }: Record<string, unknown>): void {
+    if (isObject(additions)) this.mergeStates(additions);
+    if (isObject(differences)) {
+      for (const entityId in differences) this.applyEntityDifference(entityId, differences[entityId]);
+    }
+    if (Array.isArray(removals)) {
+      const entityIds = removals.filter((entityId) => typeof entityId === 'string');
+      for (const entityId of entityIds) this.states.delete(entityId);
+      this.notifyBulkChange(entityIds);
+    }
+  }
+
+  saveNow(): void {
+    this.states.saveNow();
+  }
+
+  /** Discards everything in memory. Later reads go to the cache. */
+  reset(): void {
+    this.states.reset();
+    this.notifyBulkChange([...this.expandedStates.keys()]);
+  }
+
+  private applyEntityDifference(entityId: string, difference: unknown): void {
+    const state = this.states.get(entityId);
+    if (!state || !isObject(difference)) return;
+    applyDifference(state, difference);
+    this.states.markChanged(entityId);
+    this.invalidate(entityId);
+    this.notifyEntity(entityId);
+  }
+
+  private invalidate(entityId: string): void {
+    this.expandedStates.delete(entityId);
+    this.predictedStates.delete(entityId);
+  }
+
+  private notifyEntity(entityId: string): void {
+    this.emitters.get(entityId)?.emit();
+    this.onEntityChange.emit(entityId);
+  }
+
+  private notifyBulkChange(changedIds: string[]): void {
+    for (const entityId of changedIds) this.invalidate(entityId);
+    for (const entityId of changedIds) this.emitters.get(entityId)?.emit();
+    this.onBulkChange.emit();
+  }
+}
+
+function parseSnapshot(snapshot: Record<string, unknown>): Map<string, CompressedState> {
+  const entityIds = Object.keys(snapshot);
+  if (entityIds.length > MAX_ENTITY_COUNT) {
+    throw new AppError('tooManyEntities', `entityCount=${entityIds.length} exceeds ${MAX_ENTITY_COUNT}.`);
+  }
+  const states = new Map<string, CompressedState>();
+  for (const entityId of entityIds) {
+    const state = snapshot[entityId];
+    if (isCompressedState(state)) states.set(entityId, state);
+  }
+  return states;
+}

@@ -1,0 +1,91 @@
+import { AppError, hasErrorCode, toAppError } from '../common/app-error';
+import { refreshTokens, type Tokens } from '../hub/tokens';
+import type { ConnectionContext } from './context';
+import type { HubAccess, TrustedAddress } from './hub-access';
+
+export const REFRESH_MARGIN_MS = 60_000;
+
+/** Keeps one server's access token valid, with one refresh at a time and no repeated failed login. */
+export class TokenManager {
+  private runningRefresh: Promise<Tokens> | null = null;
+  /** URLs that refused this user. The hub counts each refusal as a failed login, so they are not asked again. */
+  private readonly refusals = new Map<string, AppError>();
+
+  constructor(
+    private readonly context: ConnectionContext,
+    private readonly serverId: string,
+    private readonly access: HubAccess,
+  ) {}
+
+  clearRefusals(): void {
+    this.refusals.clear();
+  }
+
+  /** Returns tokens that are valid for at least another minute and differ from `rejectedToken`. */
+  async getTokens(
+    address: TrustedAddress,
+    { signal, rejectedToken }: { signal?: AbortSignal; rejectedToken?: string } = {},
+  ): Promise<Tokens> {
+    const { credentials, platform } = this.context;
+    const { tokens } = await credentials.get(this.serverId);
+    if (this.runningRefresh) {
+      await Promise.allSettled([this.runningRefresh]);
+      return this.getTokens(address, { signal, rejectedToken });
+    }
+    this.access.assertSignedIn();
+    if (!tokens) throw new AppError('authFailed', `serverId=${this.serverId} has no tokens.`);
+    const refusal = this.refusals.get(address.url);
+    if (refusal) throw refusal;
+
+    const isFresh = tokens.tokenExpiry - platform.scheduler.getTimeMs() > REFRESH_MARGIN_MS;
+    if (isFresh && tokens.accessToken !== rejectedToken) return tokens;
+
+    this.runningRefresh = this.refresh(address, tokens.refreshToken, signal).finally(() => {
+      this.runningRefresh = null;
+    });
+    return this.runningRefresh;
+  }
+
+  /** Runs `operation` with an access token. When the hub rejects the token, refreshes it and runs once more. */
+  async runWithToken<T>(
+    address: TrustedAddress,
+    operation: (accessToken: string) => Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> {
+    const { accessToken } = await this.getTokens(address, { signal });
+    this.access.assertTrusted(address);
+    try {
+      return await operation(accessToken);
+    } catch (error) {
+      if (!hasErrorCode(error, 'tokenRejected')) throw error;
+    }
+    const tokens = await this.getTokens(address, { signal, rejectedToken: accessToken });
+    this.access.assertTrusted(address);
+    return operation(tokens.accessToken);
+  }
+
+  recordRefusal(url: string, error: unknown): void {
+    if (hasErrorCode(error, 'localOnlyUser', 'tokenRejected')) this.refusals.set(url, toAppError(error));
+  }
+
+  private async refresh(address: TrustedAddress, refreshToken: string, signal?: AbortSignal): Promise<Tokens> {
+    const { platform, credentials, serverRecords, log } = this.context;
+    const { clientId } = this.access.getServer();
+    this.access.assertTrusted(address);
+    try {
+      const tokens = await refreshTokens(platform, address, { refreshToken, clientId, signal });
+      // The user may have signed out or in again during the request.
+      await credentials.update(this.serverId, (current) =>
+        current.tokens?.refreshToken === refreshToken ? { tokens } : {},
+      );
+      log.add(`Refreshed the access token through ${address.url}.`);
+      return tokens;
+    } catch (error) {
+      this.recordRefusal(address.url, error);
+      if (hasErrorCode(error, 'authFailed') && this.access.getServer().authState === 'signedIn') {
+        serverRecords.update(this.serverId, { authState: 'authFailed' });
+      }
+      throw error;
+    }
+  }
+}
