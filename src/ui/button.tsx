@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { Icon } from './icon';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { type ColorPair, MIN_TARGET_SIZE, type Palette, RADIUS } from './tokens';
+import { Touchable } from './touchable';
+
+export type ButtonVariant = 'filled' | 'tonal' | 'neutral' | 'text' | 'danger';
+
+const DISABLED_STYLE = { opacity: 0.45 };
+
+function getButtonColors(variant: ButtonVariant, colors: Palette): ColorPair {
+  return {
+    filled: { fill: colors.primary, text: colors.onPrimary },
+    tonal: { fill: colors.primaryContainer, text: colors.onPrimaryContainer },
+    neutral: { fill: colors.raised, text: colors.text },
+    text: { fill: 'transparent', text: colors.primary },
+    danger: colors.tones.alert,
+  }[variant];
+}
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: string;
+  /** For the main action of a screen. */
+  isLarge?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isLarge,
+  isDisabled,
+  isBusy,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors, outline } = useTheme();
+  const { fill, text } = getButtonColors(variant, colors);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        { backgroundColor: fill },
+        outline,
+        isDisabled && DISABLED_STYLE,
+        style,
+      ]}
+    >
+      {isBusy ? <ActivityIndicator size={18} color={text} /> : icon && <Icon name={icon} size={20} color={text} />}
+      <Text variant="name" color={text} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface IconButtonProps {
+  icon: string;
+  label: string;
+  onPress(): void;
+  color?: string;
+  fill?: string;
+  size?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  fill,
+  size = MIN_TARGET_SIZE,
+  isDisabled,
+}: IconButtonProps): ReactNode {
+  const { outline } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.iconButton,
+        { width: size, height: size, backgroundColor: fill },
+        !!fill && outline,
+        isDisabled && DISABLED_STYLE,
+      ]}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+    borderRadius: RADIUS.pill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  large: { minHeight: 56 },
+  label: { flexShrink: 1 },
+  iconButton: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,113 @@
+import { createContext, Fragment, type ReactNode, use, useState } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { getErrorMessage } from '../common/error-messages';
+import {
+  type ConfirmOptions,
+  ConfirmSheet,
+  type MenuItem,
+  MenuSheet,
+  type PromptOptions,
+  PromptSheet,
+} from './dialogs';
+import type { Action } from './notice';
+import { RADIUS } from './tokens';
+
+const SNACKBAR_DURATION_MS = 6_000;
+/** Keeps a snackbar above the tab bar or a screen's footer. */
+const SNACKBAR_OFFSET = 80;
+
+/** Sheets and snackbars that any component can open. The object keeps its identity. */
+export interface Overlays {
+  /** Shows what `render` returns until it calls `close`, and resolves with that call's argument. */
+  showSheet<T>(render: (close: (result?: T) => void) => ReactNode): Promise<T | undefined>;
+  askConfirmation(options: ConfirmOptions): Promise<boolean>;
+  askText(options: PromptOptions): Promise<string | undefined>;
+  showMenu(title: string, items: MenuItem[]): void;
+  showSnackbar(message: string, action?: Action): void;
+  /** Runs `operation`, and shows its failure in a snackbar. Resolves with whether it succeeded. */
+  runReportingErrors(operation: () => unknown): Promise<boolean>;
+}
+
+interface OpenSheet {
+  key: number;
+  content: ReactNode;
+}
+
+interface OpenSnackbar {
+  key: number;
+  message: string;
+  action?: Action;
+}
+
+function createOverlays(
+  updateSheets: (update: (sheets: OpenSheet[]) => OpenSheet[]) => void,
+  setSnackbar: (snackbar: OpenSnackbar) => void,
+): Overlays {
+  let nextKey = 0;
+
+  function showSheet<T>(render: (close: (result?: T) => void) => ReactNode): Promise<T | undefined> {
+    return new Promise((resolve) => {
+      const key = nextKey++;
+      const content = render((result) => {
+        updateSheets((sheets) => sheets.filter((sheet) => sheet.key !== key));
+        resolve(result);
+      });
+      updateSheets((sheets) => [...sheets, { key, content }]);
+    });
+  }
+
+  const showSnackbar = (message: string, action?: Action): void => setSnackbar({ key: nextKey++, message, action });
+
+  return {
+    showSheet,
+    showSnackbar,
+    askConfirmation: async (options) =>
+      (await showSheet<true>((close) => <ConfirmSheet options={options} onClose={close} />)) ?? false,
+    askText: (options) => showSheet<string>((close) => <PromptSheet options={options} onClose={close} />),
+    showMenu: (title, items) => void showSheet((close) => <MenuSheet title={title} items={items} onClose={close} />),
+    runReportingErrors: async (operation) => {
+      try {
+        await operation();
+        return true;
+      } catch (error) {
+        showSnackbar(getErrorMessage(error));
+        return false;
+      }
+    },
+  };
+}
+
+const OverlayContext = createContext<Overlays | null>(null);
+
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const [sheets, updateSheets] = useState<OpenSheet[]>([]);
+  const [snackbar, setSnackbar] = useState<OpenSnackbar | null>(null);
+  const [overlays] = useState(() => createOverlays(updateSheets, setSnackbar));
+  return (
+    <OverlayContext value={overlays}>
+      {children}
+      {sheets.map(({ key, content }) => (
+        <Fragment key={key}>{content}</Fragment>
+      ))}
+      {snackbar && (
+        <Snackbar
+          key={snackbar.key}
+          visible
+          duration={SNACKBAR_DURATION_MS}
+          action={snackbar.action && { ...snackbar.action, contentStyle: { minHeight: 48 } }}
+          onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+          wrapperStyle={{ bottom: SNACKBAR_OFFSET, maxWidth: 560, alignSelf: 'center' }}
+          style={{ borderRadius: RADIUS.field }}
+        >
+          {snackbar.message}
+        </Snackbar>
+      )}
+    </OverlayContext>
+  );
+}
+
+export function useOverlays(): Overlays {
+  const overlays = use(OverlayContext);
+  if (!overlays) throw new Error('useOverlays needs an OverlayProvider.');
+  return overlays;
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { DURATION_MS, SPACING } from './tokens';
+
+export interface SheetProps {
+  title: string;
+  onDismiss(): void;
+  /** A tall sheet on the page colour, for `children` that scroll by themselves. */
+  isTall?: boolean;
+  /** False lets rows reach the edges. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open while mounted. Android's back button dismisses it. */
+export function Sheet({ title, onDismiss, isTall, isPadded = true, children }: SheetProps): ReactNode {
+  const { colors, outline } = useTheme();
+  const insets = useSafeAreaInsets();
+  const surface = { backgroundColor: isTall ? colors.page : colors.card, paddingBottom: insets.bottom };
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { marginTop: insets.top + 32 }]}>
+          <Animated.View
+            entering={FadeInDown.duration(DURATION_MS.sheet)}
+            style={[styles.sheet, isTall && styles.fill, surface, outline]}
+          >
+            <View style={styles.header}>
+              <Text variant="appBar" role="heading" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" color={colors.secondaryText} onPress={onDismiss} />
+            </View>
+            {isTall ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={isPadded ? styles.content : styles.rows}
+              >
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  sheet: { width: '100%', maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 20,
+    paddingEnd: 8,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+  content: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 20, gap: SPACING.margin },
+  rows: { paddingHorizontal: 4, paddingBottom: SPACING.margin },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useTheme } from './theme';
+import { DURATION_MS, MIN_TARGET_SIZE, RADIUS } from './tokens';
+import { Touchable } from './touchable';
+
+/** The Material 3 switch graphic, for a control that is itself the switch. */
+export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const thumbPosition = useAnimatedStyle(() => {
+    const timing = { duration: DURATION_MS.change };
+    return {
+      transform: [{ translateX: withTiming(isOn ? 22 : 2, timing) }, { scale: withTiming(isOn ? 1 : 0.67, timing) }],
+    };
+  });
+  const trackColors = isOn
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.raised, borderColor: colors.secondaryText };
+  return (
+    <View style={[styles.track, trackColors]}>
+      <Animated.View
+        style={[styles.thumb, { backgroundColor: isOn ? colors.onPrimary : colors.secondaryText }, thumbPosition]}
+      />
+    </View>
+  );
+}
+
+export interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={[styles.target, isDisabled && { opacity: 0.45 }]}
+    >
+      <SwitchIndicator isOn={isOn} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: RADIUS.pill },
+  track: { width: 52, height: 32, borderRadius: 16, borderWidth: 2, justifyContent: 'center' },
+  thumb: { width: 24, height: 24, borderRadius: 12 },
+});

@@ -1,0 +1,48 @@
+import { type ReactNode, useMemo } from 'react';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
+import { createTheme, type Theme, ThemeContext, type ThemeOptions } from './theme';
+import { FONTS } from './tokens';
+
+function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.card,
+      surface: colors.card,
+      onSurface: colors.text,
+      surfaceVariant: colors.raised,
+      onSurfaceVariant: colors.secondaryText,
+      outline: colors.secondaryText,
+      error: colors.tones.alert.text,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.page,
+      inversePrimary: colors.primaryContainer,
+    },
+  };
+}
+
+export function ThemeProvider({
+  isDark,
+  isHighContrast,
+  isTv,
+  children,
+}: ThemeOptions & { children: ReactNode }): ReactNode {
+  const theme = useMemo(() => createTheme({ isDark, isHighContrast, isTv }), [isDark, isHighContrast, isTv]);
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <ThemeContext value={theme}>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
+}
