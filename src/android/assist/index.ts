@@ -1,0 +1,5 @@
+import type { AssistPlatform } from '../../platform/assist';
+
+export function createAndroidAssistPlatform(): AssistPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CarPlatform } from '../../platform/car';
+
+export function createAndroidCarPlatform(): CarPlatform {
+  return {};
+}

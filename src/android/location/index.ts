@@ -1,0 +1,5 @@
+import type { LocationPlatform } from '../../platform/location';
+
+export function createAndroidLocationPlatform(): LocationPlatform {
+  return {};
+}

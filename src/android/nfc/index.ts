@@ -1,0 +1,5 @@
+import type { NfcPlatform } from '../../platform/nfc';
+
+export function createAndroidNfcPlatform(): NfcPlatform {
+  return {};
+}

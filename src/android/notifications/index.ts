@@ -1,0 +1,5 @@
+import type { NotificationPlatform } from '../../platform/notifications';
+
+export function createAndroidNotificationPlatform(): NotificationPlatform {
+  return {};
+}

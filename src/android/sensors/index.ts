@@ -1,0 +1,5 @@
+import type { SensorPlatform } from '../../platform/sensors';
+
+export function createAndroidSensorPlatform(): SensorPlatform {
+  return {};
+}

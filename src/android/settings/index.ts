@@ -1,0 +1,5 @@
+import type { SettingsPlatform } from '../../platform/settings';
+
+export function createAndroidSettingsPlatform(): SettingsPlatform {
+  return {};
+}

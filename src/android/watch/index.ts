@@ -1,0 +1,5 @@
+import type { WatchPlatform } from '../../platform/watch';
+
+export function createAndroidWatchPlatform(): WatchPlatform {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetPlatform } from '../../platform/widgets';
+
+export function createAndroidWidgetPlatform(): WidgetPlatform {
+  return {};
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { getCodeMessage } from '../../common/error-messages';
+import type { ConnectionStatus } from '../../connection/connection-status';
+import { formatAge } from '../../entities';
+import { useRuntime } from '../../runtime/context';
+import { useConnection, useConnectionStatus, useNowMs } from '../../runtime/hooks';
+import { Notice } from '../../ui';
+
+type OfflineStatus = Extract<ConnectionStatus, { state: 'offline' }>;
+
+const OFFLINE_TITLE = 'Offline – showing last known state';
+
+function openSignIn(serverId: string): void {
+  router.push({ pathname: '/servers/sign-in', params: { serverId } });
+}
+
+function describeUpdate(lastOnlineMs: number | null, nowMs: number): string {
+  if (lastOnlineMs === null) return 'Not connected yet';
+  const age = formatAge(nowMs - lastOnlineMs);
+  return age === 'now' ? 'Updated just now' : `Updated ${age} ago`;
+}
+
+function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus }): ReactNode {
+  const { permissions } = useRuntime().platform;
+  const connection = useConnection();
+  const nowMs = useNowMs(1_000);
+  const { serverId } = connection;
+
+  async function allowLocalNetwork(): Promise<void> {
+    if (await permissions.request('localNetwork')) connection.reconnect();
+    else await permissions.openSettings();
+  }
+
+  const notice = {
+    kind: 'warning',
+    icon: 'cloud-off-outline',
+    title: OFFLINE_TITLE,
+    message: getCodeMessage(cause),
+  } as const;
+  const retryAction = { label: 'Retry', onPress: () => connection.reconnect() };
+  switch (cause) {
+    case 'identityUnverified':
+      return (
+        <Notice
+          {...notice}
+          icon="shield-alert-outline"
+          title="Can't verify this hub"
+          action={{ label: 'Sign in', onPress: () => openSignIn(serverId) }}
+        />
+      );
+    case 'localNetworkDenied':
+      return <Notice {...notice} action={{ label: 'Allow', onPress: () => void allowLocalNetwork() }} />;
+    case 'noEndpoint':
+      return <Notice {...notice} action={{ label: 'Add', onPress: () => router.push(`/servers/${serverId}`) }} />;
+    case 'unreachable':
+    case 'timeout': {
+      const retryText =
+        retryAtMs === null ? 'retrying…' : `retrying in ${Math.max(1, Math.floor((retryAtMs - nowMs) / 1000))} s`;
+      return (
+        <Notice
+          {...notice}
+          message={`${describeUpdate(connection.getLastOnlineMs(), nowMs)} · ${retryText}`}
+          action={retryAction}
+        />
+      );
+    }
+    default:
+      return <Notice {...notice} action={retryAction} />;
+  }
+}
+
+function renderNotice(status: ConnectionStatus, serverId: string): ReactNode {
+  if (status.state === 'offline') return <OfflineNotice status={status} />;
+  if (status.state === 'authFailed' || status.state === 'signedOut') {
+    return (
+      <Notice
+        kind={status.state === 'authFailed' ? 'error' : 'warning'}
+        icon="account-lock-outline"
+        title={status.state === 'authFailed' ? 'Your session has ended' : 'You are signed out'}
+        message="Showing last known state"
+        action={{ label: 'Sign in', onPress: () => openSignIn(serverId) }}
+      />
+    );
+  }
+  if ('isHubStarting' in status && status.isHubStarting) {
+    return <Notice icon="timer-sand" title="Your hub is starting" message="Some devices may be missing for a moment" />;
+  }
+  return null;
+}
+
+/** Explains why the server in scope is not live, and offers the way on. Renders nothing while all is well. */
+export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const notice = renderNotice(useConnectionStatus(), useConnection().serverId);
+  return notice && <View style={style}>{notice}</View>;
+}

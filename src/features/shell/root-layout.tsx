@@ -1,0 +1,56 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getErrorMessage } from '../../common/error-messages';
+import { useRuntime } from '../../runtime/context';
+import { useObservable, useSelector } from '../../runtime/hooks';
+import { OverlayProvider, ThemeProvider, useOverlays, useTheme } from '../../ui';
+import { AppLockGate } from '../settings';
+
+/** A failed request is not repeated: the hub can count it as a failed login, and screens offer Retry. */
+const QUERY_DEFAULTS = { queries: { retry: false, networkMode: 'always' } } as const;
+
+function useCacheErrorSnackbar(): void {
+  const cacheError = useObservable(useRuntime().cacheError);
+  const { showSnackbar } = useOverlays();
+  useEffect(() => {
+    if (cacheError) showSnackbar(getErrorMessage(cacheError));
+  }, [cacheError, showSnackbar]);
+}
+
+function Navigator(): ReactNode {
+  const { colors, isDark } = useTheme();
+  useCacheErrorSnackbar();
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+    </>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const { preferences, platform } = useRuntime();
+  const theme = useSelector(preferences, (value) => value.theme);
+  const isSystemDark = useColorScheme() === 'dark';
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  const isDark = theme === 'dark' || (theme !== 'light' && isSystemDark);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ThemeProvider isDark={isDark} isHighContrast={theme === 'highContrast'} isTv={platform.device.info.isTv}>
+        <QueryClientProvider client={queryClient}>
+          <AppLockGate>
+            <OverlayProvider>
+              <Navigator />
+            </OverlayProvider>
+          </AppLockGate>
+        </QueryClientProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
