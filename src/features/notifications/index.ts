@@ -1,1 +1,2 @@
+export { AlertsStep } from './alerts-step';
 export const useUnreadCount = (): number => 0;
