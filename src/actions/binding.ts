@@ -3,6 +3,7 @@ import { serviceCallSchema } from '../entities/service-call';
 import type { ActionRequest, ActionSource } from './action';
 
 export const MAX_LABEL_LENGTH = 30;
+export const MAX_QS_TILE_COUNT = 10;
 
 export const bindingSchema = z.object({
   /** Random, so that it can appear in a link or an intent. */
@@ -16,6 +17,8 @@ export const bindingSchema = z.object({
   ),
   label: z.string().check(z.minLength(1), z.maxLength(MAX_LABEL_LENGTH)),
   position: z.number(),
+  /** Which of Android's quick-settings tiles shows a `qsTile`. It stays the same when tiles are reordered or deleted. */
+  slot: z.optional(z.int().check(z.gte(0), z.lt(MAX_QS_TILE_COUNT))),
 });
 
 /** A saved action, used by a widget, a quick-settings tile, a tag or a favourite. */

@@ -1,0 +1,9 @@
+export {
+  type BindingItem,
+  type Freshness,
+  getIconCodePoint,
+  mayRequireConfirmation,
+  presentBinding,
+} from './binding-item';
+export { BindingTracker, PUBLISH_INTERVAL_MS } from './binding-tracker';
+export { READ_BACK_DELAY_MS, STALE_AFTER_MS } from './bound-entities';
