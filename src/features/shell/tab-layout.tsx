@@ -81,12 +81,17 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode 
 }
 
 export function TabLayout(): ReactNode {
+  const { colors } = useTheme();
   const { hasRail } = useLayout();
   return (
     <ServerScope>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          sceneStyle: { backgroundColor: colors.page },
+          tabBarPosition: hasRail ? 'left' : 'bottom',
+        }}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
