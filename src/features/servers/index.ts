@@ -1,0 +1,2 @@
+export { RegistrationBanner } from './registration-banner';
+export { STATUS_LABELS } from './status-label';
