@@ -1,0 +1,1 @@
+export { PermissionHint } from './permission-hint';
