@@ -1,0 +1,93 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createLevelCall, getDomain } from '../../../entities';
+import { useRuntime } from '../../../runtime/context';
+import { useConnection } from '../../../runtime/hooks';
+import { createThrottle, useRunAction } from '../../controls';
+
+/** A finger must move this far sideways, and less than this vertically, before a scroll becomes a drag. */
+const ACTIVATION_DISTANCE = 12;
+/** A motor gets only the final position: it cannot follow a finger, and a garage door asks for confirmation. */
+const MOTORISED_DOMAINS = new Set(['cover', 'valve']);
+
+export interface LevelDrag {
+  gesture: ReturnType<typeof usePanGesture>;
+  /** The level under the finger, on the UI thread. Null outside a drag. */
+  dragLevel: SharedValue<number | null>;
+  /** The same level for React. */
+  previewLevel: number | null;
+  /** The card's width is the distance from 0 to 100. */
+  onLayout(event: LayoutChangeEvent): void;
+  /** Sends one level at once. */
+  setLevel(level: number): void;
+}
+
+export function useLevelDrag(entityId: string, level: number, isEnabled: boolean): LevelDrag {
+  const { scheduler, device } = useRuntime().platform;
+  const { entities } = useConnection();
+  const runAction = useRunAction();
+  const [previewLevel, setPreviewLevel] = useState<number | null>(null);
+  const dragLevel = useSharedValue<number | null>(null);
+  const startLevel = useSharedValue(0);
+  const width = useSharedValue(1);
+
+  const throttle = useMemo(
+    () =>
+      createThrottle<number>(scheduler, (nextLevel) => {
+        const entity = entities.get(entityId);
+        const call = entity && createLevelCall(entity, nextLevel);
+        if (call) void runAction(call, { isSilent: true });
+      }),
+    [scheduler, entities, entityId, runAction],
+  );
+  useEffect(() => throttle.cancel, [throttle]);
+  // The fill lets go of the finger's level only now that the predicted level is rendered, so it does not jump back.
+  useEffect(() => {
+    if (previewLevel === null) dragLevel.set(null);
+  }, [previewLevel, dragLevel]);
+
+  function updateDrag(nextLevel: number): void {
+    setPreviewLevel(nextLevel);
+    if (nextLevel === 0 || nextLevel === 100) device.vibrate('limit');
+    if (!MOTORISED_DOMAINS.has(getDomain(entityId))) throttle.update(nextLevel);
+  }
+
+  function finishDrag(finalLevel: number | null): void {
+    if (finalLevel === null) throttle.cancel();
+    else throttle.finish(finalLevel);
+    setPreviewLevel(null);
+  }
+
+  const gesture = usePanGesture({
+    testID: `level-${entityId}`,
+    enabled: isEnabled,
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      startLevel.set(level);
+    },
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      const nextLevel = Math.round(Math.min(100, Math.max(0, startLevel.get() + (100 * translationX) / width.get())));
+      if (nextLevel === dragLevel.get()) return;
+      dragLevel.set(nextLevel);
+      scheduleOnRN(updateDrag, nextLevel);
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      scheduleOnRN(finishDrag, canceled ? null : dragLevel.get());
+    },
+  });
+
+  return {
+    gesture,
+    dragLevel,
+    previewLevel,
+    onLayout: ({ nativeEvent }) => width.set(nativeEvent.layout.width),
+    setLevel: throttle.finish,
+  };
+}
