@@ -1,6 +1,114 @@
-import type { ReactNode } from 'react';
-import { AppBar } from '../../ui';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../common/error-messages';
+import { isOnline } from '../../connection/connection-status';
+import { useRuntime } from '../../runtime/context';
+import { useConnection, useObservable, useSelector } from '../../runtime/hooks';
+import { EmptyState, IconButton, type MenuItem, Notice, Screen, SPACING, useOverlays } from '../../ui';
+import { ConnectionBanner } from '../controls';
+import { MessageList } from './message-list';
+import { ProblemNotice } from './problem-notice';
+import { TalkButton } from './talk-button';
+import { TextComposer } from './text-composer';
+import { usePipelines } from './use-pipelines';
+
+function Welcome(): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.welcome}>
+      <EmptyState
+        icon="microphone"
+        size={170}
+        satelliteIcons={['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}
+        title="Talk to your home"
+        message="Try “Turn on the kitchen lights”. Only your hub hears what you say."
+      />
+    </ScrollView>
+  );
+}
 
 export function AssistScreen(): ReactNode {
-  return <AppBar kind="tab" title="Assist" />;
+  const { assist, platform } = useRuntime();
+  const connection = useConnection();
+  const { showMenu, runReportingErrors } = useOverlays();
+  // Text from a link or the system assistant only fills the box: the user sends it.
+  const { text: linkText } = useLocalSearchParams();
+  const initialText = typeof linkText === 'string' ? linkText : '';
+  const [conversation] = useState(() => assist.getConversation(connection.serverId));
+  const state = useObservable(conversation.state);
+  const { query, pipeline, selectPipeline } = usePipelines();
+  const usablePipeline = (useSelector(connection.status, isOnline) && pipeline) || null;
+  useFocusEffect(useCallback(() => () => conversation.cancel(), [conversation]));
+
+  function showPipelines(): void {
+    const items = (query.data ?? []).map<MenuItem>(({ id, name, canListen }) => ({
+      title: name,
+      subtitle: canListen ? 'Voice and text' : 'Text only',
+      icon: canListen ? 'microphone' : 'keyboard-outline',
+      isSelected: id === pipeline?.id,
+      onPress: () => {
+        conversation.clear();
+        void runReportingErrors(() => selectPipeline(id));
+      },
+    }));
+    showMenu('Choose an assistant', items);
+  }
+
+  function showOptions(): void {
+    const systemAssistantItem = {
+      title: "Use as the phone's assistant",
+      subtitle: 'Choose Home Companion in system settings',
+      icon: 'cellphone-cog',
+      onPress: () => void runReportingErrors(() => platform.assist.openAssistantSettings()),
+    };
+    showMenu('Assist', [
+      {
+        title: 'Choose an assistant',
+        subtitle: pipeline?.name,
+        icon: 'account-voice',
+        isDisabled: !pipeline,
+        onPress: showPipelines,
+      },
+      { title: 'New conversation', icon: 'message-plus-outline', onPress: () => conversation.clear() },
+      ...(platform.device.info.isTv ? [] : [systemAssistantItem]),
+    ]);
+  }
+
+  return (
+    <Screen
+      kind="tab"
+      title="Assist"
+      subtitle={pipeline?.name}
+      isScrollable={false}
+      actions={<IconButton icon="dots-vertical" label="More options" onPress={showOptions} />}
+    >
+      <ConnectionBanner style={styles.banner} />
+      {state.messages.length === 0 ? <Welcome /> : <MessageList state={state} />}
+      <View style={styles.controls}>
+        {query.isError && (
+          <Notice
+            kind="error"
+            icon="alert-circle-outline"
+            title="Assist is not available"
+            message={getErrorMessage(query.error)}
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          />
+        )}
+        {state.problem && <ProblemNotice problem={state.problem} />}
+        <TalkButton conversation={conversation} phase={state.phase} pipeline={usablePipeline} />
+        <TextComposer
+          key={initialText}
+          initialText={initialText}
+          isDisabled={!usablePipeline}
+          onSend={(text) => !!usablePipeline && conversation.sendText(text, usablePipeline)}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.margin },
+  welcome: { flexGrow: 1 },
+  controls: { paddingHorizontal: SPACING.margin, paddingBottom: 12, gap: SPACING.gap },
+});

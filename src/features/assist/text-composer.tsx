@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { IconButton, MIN_TARGET_SIZE, TYPE_SCALE, useTheme } from '../../ui';
+
+export interface TextComposerProps {
+  initialText: string;
+  isDisabled: boolean;
+  /** Returns whether the text was sent. Unsent text stays in the box. */
+  onSend(text: string): boolean;
+}
+
+export function TextComposer({ initialText, isDisabled, onSend }: TextComposerProps): ReactNode {
+  const { colors, outline } = useTheme();
+  const [text, setText] = useState(initialText);
+  const canSend = !isDisabled && text.trim() !== '';
+
+  function sendText(): void {
+    if (canSend && onSend(text.trim())) setText('');
+  }
+
+  return (
+    <View style={[styles.composer, { backgroundColor: colors.card }, outline]}>
+      <TextInput
+        aria-label="Message"
+        placeholder="Type a command or a question"
+        placeholderTextColor={colors.secondaryText}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={sendText}
+        returnKeyType="send"
+        submitBehavior="submit"
+        style={[styles.input, { color: colors.text }]}
+      />
+      <IconButton icon="send" label="Send" color={colors.primary} isDisabled={!canSend} onPress={sendText} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { flexDirection: 'row', alignItems: 'center', paddingStart: 20, padding: 4, borderRadius: 28 },
+  input: {
+    ...TYPE_SCALE.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

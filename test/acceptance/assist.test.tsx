@@ -1,0 +1,58 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { encodeSpeech } from '../../dev/fake-hub/assist/fake-speech';
+import { createSpeechPipeline, registerUtterance } from '../real-hub/speech';
+import { renderApp } from '../support/render-app';
+import { startTestHub } from '../support/test-hub';
+import { startPhone } from '../support/test-phone';
+import { waitUntil } from '../support/wait-until';
+
+async function startAssist(role) {
+  const hub = await startTestHub();
+  const { attributes } = await hub.getState(hub.entityIds.light);
+  const sentence = `Turn on ${attributes.friendly_name}`;
+  if (hub.isReal) {
+    await createSpeechPipeline(hub);
+    await registerUtterance(hub, encodeSpeech(sentence), sentence);
+  }
+  const phone = await startPhone(hub, role);
+  const getLightState = async () => (await hub.getState(hub.entityIds.light)).state;
+  return { phone, sentence, getLightState };
+}
+
+describe.each(['admin', 'member'])('as %s', (role) => {
+  test('typed text turns a light on', async () => {
+    const { phone, sentence, getLightState } = await startAssist(role);
+    await renderApp(phone, '/assist');
+    await fireEvent.changeText(await screen.findByLabelText('Message'), sentence);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Send', disabled: false }));
+
+    expect(await screen.findByText(/^Turned on/, {}, { timeout: 40_000 })).toBeOnTheScreen();
+    expect(await getLightState()).toBe('on');
+  });
+
+  test('audio that streams while the button is held turns a light on', async () => {
+    const { phone, sentence, getLightState } = await startAssist(role);
+    phone.platform.permissions.setGranted('microphone', true);
+    phone.platform.assist.spokenSentence.set(sentence);
+    await renderApp(phone, '/assist');
+
+    await userEvent.longPress(await screen.findByRole('button', { name: 'Talk', disabled: false }), {
+      duration: 2_000,
+    });
+
+    expect(await screen.findByText(sentence)).toBeOnTheScreen();
+    await waitUntil(() => expect(phone.platform.assist.playedUrls).toHaveLength(1), 40_000);
+    expect(await getLightState()).toBe('on');
+  });
+});
+
+test('text from the system assistant fills the box and is not sent', async () => {
+  const { phone, sentence } = await startAssist('admin');
+
+  await renderApp(phone, `/assist?text=${encodeURIComponent(sentence)}`);
+
+  await screen.findByRole('button', { name: 'Send', disabled: false });
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(sentence);
+  expect(JSON.stringify(phone.platform.transport.records)).not.toContain('assist_pipeline/run');
+});
