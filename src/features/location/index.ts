@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const LocationSection: (props: { serverId: string }) => ReactNode = () => null;
+export { LocationSection } from './location-section';

@@ -1,8 +1,9 @@
 import type { Core } from '../../runtime/core';
+import { LocationService } from './location-service';
 
-export interface LocationService {
-  /** Sends the current location, as far as the mode allows. */
-  sendCurrent(serverId: string): Promise<void>;
+export type { LocationService };
+export type { LocationMode, LocationSetting } from './location-setting';
+
+export function createLocationService(core: Core): LocationService {
+  return new LocationService(core);
 }
-
-export const createLocationService: (core: Core) => LocationService = () => ({ sendCurrent: async () => undefined });

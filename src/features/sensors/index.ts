@@ -1,3 +1,2 @@
-import type { ReactNode } from 'react';
-
-export const SensorSection: (props: { serverId: string }) => ReactNode = () => null;
+export { formatSentTime } from './format-sent-time';
+export { SensorSection } from './sensor-section';

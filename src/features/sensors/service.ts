@@ -1,8 +1,11 @@
 import type { Core } from '../../runtime/core';
+import { SensorService } from './phone-sensor-service';
 
-export interface SensorService {
-  /** Sends the current value of every enabled sensor now. */
-  sendAll(serverId: string): Promise<void>;
+export type { SensorService };
+export { SensorReporter, type SensorStates } from './sensor-reporter';
+export type { SensorDefinition, SensorSetting } from './sensor-setting';
+export { SyncLoop } from './sync-loop';
+
+export function createSensorService(core: Core): SensorService {
+  return new SensorService(core);
 }
-
-export const createSensorService: (core: Core) => SensorService = () => ({ sendAll: async () => undefined });
