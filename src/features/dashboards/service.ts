@@ -1,4 +1,8 @@
-import type { Observable } from '../../platform/core';
+import type { AppError } from '../../common/app-error';
+import { createObservableValue } from '../../common/observable-value';
+import type { ServerConnection } from '../../connection/server-connection';
+import { supportsSharing } from '../../hub/shared-dashboards';
+import type { Observable, Unsubscribe } from '../../platform/core';
 import type { Core } from '../../runtime/core';
 import { DashboardStore, groupCards } from './store/dashboard-store';
 import { setCardEntity } from './store/layout-edits';
@@ -11,6 +15,8 @@ import {
   MAX_CARD_COUNT,
   type SectionDraft,
 } from './store/records';
+import { type Share, ShareStore } from './store/share-store';
+import { ShareSync } from './store/share-sync';
 
 export { getCardKinds, getDefaultCardKind } from './store/card-kinds';
 export { cardKindSchema, cardSchema, dashboardSchema, MAX_CARD_COUNT } from './store/records';
@@ -32,6 +38,11 @@ export interface DashboardService {
   saveLayout(dashboard: Dashboard, layout: Layout): SaveResult;
   /** Points a card at another entity, and changes its kind when that no longer fits. */
   repointCard(card: Pick<Card, 'id' | 'dashboardId'>, entityId: string): void;
+  /** The hub receives this, and every later change of a shared dashboard, as soon as it is reachable. */
+  setShared(dashboard: Dashboard, isShared: boolean): void;
+  shares: Observable<readonly Share[]>;
+  /** By server id, the reason why the hub refused the latest write of a shared dashboard. */
+  shareErrors: Observable<Readonly<Record<string, AppError | null>>>;
   /** For a backup: the dashboards of every server that were created on this device, and their cards. */
   exportRecords(): { dashboards: Dashboard[]; cards: Card[] };
   /**
@@ -42,13 +53,15 @@ export interface DashboardService {
 }
 
 export function createDashboardService(core: Core): DashboardService {
-  const { platform, preferences, records } = core;
-  const store = new DashboardStore(records);
+  const { platform, records } = core;
+  const store = new DashboardStore(core);
+  const shareStore = new ShareStore(core, store);
+  const shareErrors = createObservableValue<Record<string, AppError | null>>({});
 
   function saveLayout(dashboard: Omit<Dashboard, 'sections'>, layout: Layout): SaveResult {
     const cardCount = countCards(layout);
     if (cardCount > MAX_CARD_COUNT) return { type: 'tooManyCards', cardCount };
-    store.put(dashboard, layout);
+    shareStore.recordChange(dashboard.id, () => store.put(dashboard, layout));
     return { type: 'saved', dashboardId: dashboard.id };
   }
 
@@ -63,21 +76,30 @@ export function createDashboardService(core: Core): DashboardService {
     return saveLayout({ id: createId(), serverId, title, position, isShared: false }, layout);
   }
 
-  function remove(dashboardId: string): void {
-    records.runTransaction(() => {
-      store.remove(dashboardId);
-      if (preferences.get().selectedDashboardId === dashboardId) preferences.update({ selectedDashboardId: null });
+  function startSync(connection: ServerConnection): Unsubscribe {
+    const { serverId } = connection;
+    const onWriteResult = (error: AppError | null): void =>
+      shareErrors.set({ ...shareErrors.get(), [serverId]: error });
+    return connection.onSession(({ socket }) => {
+      if (!supportsSharing(socket.hubVersion)) return undefined;
+      const sync = new ShareSync({ core, shareStore, serverId, socket, onWriteResult });
+      return () => sync.stop();
     });
   }
+
+  core.cleanups.add(core.connections.onConnection(startSync));
 
   return {
     observeList: (serverId) => store.observeList(serverId),
     observeSections: (dashboardId) => store.observeSections(dashboardId),
     find: (dashboardId) => store.find(dashboardId),
     create,
-    remove,
     saveLayout,
-    rename: (dashboardId, title) => store.update(dashboardId, { title }),
+    shareErrors,
+    shares: shareStore.shares,
+    setShared: (dashboard, isShared) => shareStore.setShared(dashboard, isShared),
+    remove: (dashboardId) => shareStore.recordChange(dashboardId, () => store.remove(dashboardId)),
+    rename: (dashboardId, title) => shareStore.recordChange(dashboardId, () => store.update(dashboardId, { title })),
     reorder: (dashboardIds) =>
       records.runTransaction(() => dashboardIds.forEach((id, position) => store.update(id, { position }))),
     repointCard: ({ id, dashboardId }, entityId) => {
@@ -85,7 +107,7 @@ export function createDashboardService(core: Core): DashboardService {
       if (dashboard) saveLayout(dashboard, setCardEntity(store.observeSections(dashboardId).get(), id, entityId));
     },
     exportRecords: () => {
-      const dashboards = store.getAll();
+      const dashboards = store.getAll().filter(({ id }) => !shareStore.shares.getById(id)?.isReceived);
       return { dashboards, cards: dashboards.flatMap(({ id }) => store.getCards(id)) };
     },
     importRecords: (dashboard, cards) => {

@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const FavouriteButton: (props: { entityId: string }) => ReactNode = () => null;
+export { FavouriteButton } from './favourite-button';

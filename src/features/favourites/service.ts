@@ -8,6 +8,9 @@ export interface FavouriteService {
   find(serverId: string, entityId: string): Binding | undefined;
   add(serverId: string, entityId: string): void;
   remove(bindingId: string): void;
+  /** Undoes `remove`. Does nothing when the entity is a favourite again, or its server is gone. */
+  restore(favourite: Binding): void;
+  rename(bindingId: string, label: string): void;
   reorder(bindingIds: readonly string[]): void;
 }
 
@@ -45,6 +48,11 @@ export function createFavouriteService({ bindings, connections, platform, record
     find,
     add,
     remove: (bindingId) => bindings.remove(bindingId),
+    restore: (favourite) => {
+      if (connections.find(favourite.serverId) && !find(favourite.serverId, favourite.entityId))
+        bindings.put(favourite);
+    },
+    rename: (bindingId, label) => bindings.update(bindingId, { label }),
     reorder: (bindingIds) =>
       records.runTransaction(() => bindingIds.forEach((id, position) => bindings.update(id, { position }))),
   };

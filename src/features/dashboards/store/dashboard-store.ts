@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Observable } from '../../../platform/core';
+import type { Core } from '../../../runtime/core';
 import type { Collection } from '../../../storage/collection';
-import type { RecordStore } from '../../../storage/record-store';
 import {
   type Card,
   cardSchema,
@@ -44,7 +44,8 @@ export class DashboardStore {
   private readonly listObservables = new Map<string, Observable<readonly Dashboard[]>>();
   private readonly sectionObservables = new Map<string, Observable<readonly DashboardSection[]>>();
 
-  constructor(private readonly records: RecordStore) {
+  constructor(private readonly core: Core) {
+    const { records } = core;
     this.dashboards = records.openCollection('dashboards', dashboardSchema);
     this.cardLists = records.openCollection('cardLists', cardListSchema);
   }
@@ -83,7 +84,7 @@ export class DashboardStore {
     const cards = layout.flatMap((section) =>
       section.cards.map((card, position) => ({ ...card, dashboardId, serverId, section: section.id, position })),
     );
-    this.records.runTransaction(() => {
+    this.core.records.runTransaction(() => {
       this.dashboards.put({ ...dashboard, sections: layout.map(({ id, title }) => ({ id, title })) });
       this.cardLists.put({ id: dashboardId, serverId, cards });
     });
@@ -94,9 +95,11 @@ export class DashboardStore {
   }
 
   remove(dashboardId: string): void {
-    this.records.runTransaction(() => {
+    const { records, preferences } = this.core;
+    records.runTransaction(() => {
       this.dashboards.remove(dashboardId);
       this.cardLists.remove(dashboardId);
+      if (preferences.get().selectedDashboardId === dashboardId) preferences.update({ selectedDashboardId: null });
     });
   }
 

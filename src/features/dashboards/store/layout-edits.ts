@@ -68,3 +68,13 @@ export function moveSection(layout: Layout, sectionId: string, index: number): L
   const section = layout.find((candidate) => candidate.id === sectionId);
   return section ? insertAt(removeSection(layout, sectionId), Math.max(index, 0), section) : layout;
 }
+
+/** Puts a removed card back. Changes nothing when the layout has it already. */
+export function restoreCard(layout: Layout, card: LayoutCard, location: CardLocation): Layout {
+  return findCard(layout, card.id) ? layout : moveCard(addCards(layout, location.sectionId, [card]), card.id, location);
+}
+
+/** Puts a removed section back. Changes nothing when the layout has it already. */
+export function restoreSection(layout: Layout, section: LayoutSection, index: number): Layout {
+  return layout.some(({ id }) => id === section.id) ? layout : insertAt(layout, index, section);
+}

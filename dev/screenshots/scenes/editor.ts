@@ -1,0 +1,107 @@
+import type { Page } from 'playwright-core';
+import type { Scene } from '../scene';
+
+const LOVELACE_CONFIG = {
+  views: [
+    {
+      title: 'Downstairs',
+      cards: [
+        { type: 'entities', title: 'Lights', entities: ['light.living_room_ceiling', 'light.kitchen_spotlights'] },
+        { type: 'thermostat', entity: 'climate.living_room' },
+        { type: 'conditional', card: { type: 'media-control', entity: 'media_player.living_room_speaker' } },
+        { type: 'tile', entity: 'switch.old_fountain' },
+        { type: 'markdown', content: 'Welcome' },
+      ],
+    },
+    {
+      title: 'Garden',
+      cards: [{ type: 'glance', entities: ['light.garden_path', 'switch.pond_pump'] }, { type: 'map' }],
+    },
+  ],
+};
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function enterName(page: Page, name: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await pressButton(page, 'Create');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'editor-create',
+    async run({ page, hub, navigate, capture }) {
+      await navigate('/dashboards');
+      await page.getByText('No dashboards yet').waitFor();
+      await capture('editor-list-empty');
+      await pressButton(page, 'Start empty');
+      await enterName(page, 'Everything for the weekend guests in the annexe');
+      await page.getByText('No cards yet').last().waitFor();
+      await capture('editor-empty');
+      await pressButton(page, 'Add cards');
+      await page.getByRole('radio', { name: /^Alarm/ }).click();
+      await page.getByRole('radio', { name: /^Back door/ }).click();
+      await capture('editor-picker');
+      await pressButton(page, 'Add 2 cards');
+      await pressButton(page, 'Dashboard options');
+      await capture('editor-menu');
+      await hub.stop();
+      await pressButton(page, 'Share with household');
+      await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+      await pressButton(page, 'Start from your areas');
+      await enterName(page, 'Whole home');
+      await page.getByRole('button', { name: 'Undo last change' }).waitFor();
+      await capture('editor-long');
+      await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+      await page.getByText('Your dashboards').waitFor();
+      await capture('editor-list-offline');
+      await pressButton(page, 'Import from your hub');
+      await page.getByText('Your hub is needed').waitFor();
+      await capture('editor-import-offline');
+    },
+  },
+  {
+    name: 'editor-import',
+    async run({ page, navigate, capture }) {
+      await page.evaluate(async (config) => {
+        const connection = window.preview.runtime.connections.selected.get();
+        const entry = { url_path: 'my-house', title: 'House', icon: 'mdi:home', require_admin: true };
+        await connection?.sendCommand({ type: 'lovelace/dashboards/create', ...entry });
+        await connection?.sendCommand({ type: 'lovelace/config/save', url_path: entry.url_path, config });
+      }, LOVELACE_CONFIG);
+      await navigate('/dashboards/import');
+      await pressButton(page, 'Overview');
+      await page.getByText('builds this dashboard automatically').waitFor();
+      await capture('editor-import-generated');
+      await pressButton(page, 'Close');
+      await pressButton(page, 'House, Administrators only');
+      await page.getByText('No equivalent').waitFor();
+      await capture('editor-import-preview');
+      await pressButton(page, 'Import 7 cards');
+
+      await page.getByRole('button', { name: 'Move Living room Ceiling' }).hover();
+      await page.mouse.down();
+      await page.mouse.move(370, 410, { steps: 12 });
+      await capture('editor-drag');
+      await page.mouse.up();
+      await page.getByText('4 cards', { exact: true }).waitFor();
+      await capture('editor-cards');
+      await pressButton(page, 'Living room Ceiling, Toggle');
+      await capture('editor-card');
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Old fountain, No longer');
+      await capture('editor-card-missing');
+    },
+  },
+  {
+    name: 'editor-member',
+    user: 'member',
+    async run({ page, navigate, capture }) {
+      await navigate('/dashboards');
+      await page.getByText('For administrators').waitFor();
+      await capture('editor-member');
+    },
+  },
+];

@@ -1,0 +1,1 @@
+export { DashboardListScreen as default } from '../../features/dashboards/editor/dashboard-list-screen';

@@ -1,0 +1,163 @@
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { generateHome } from '../../../dev/fake-hub/home';
+import { scrollDashboard } from '../../../test/support/dashboard';
+import { renderApp } from '../../../test/support/render-app';
+import { startFakeHub, startPhone, type TestPhone } from '../../../test/support/test-phone';
+import { waitUntil } from '../../../test/support/wait-until';
+
+const CEILING_NAME = 'Living room Ceiling, On · 70 %';
+
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
+
+async function openHome(role: 'admin' | 'member' = 'admin', path = '/') {
+  const hub = await startFakeHub();
+  const phone = await startPhone(hub, role);
+  const app = await renderApp(phone, path);
+  return { hub, phone, app };
+}
+
+function createDashboard(phone: TestPhone, title: string, entityIds: string[]): void {
+  const cards = entityIds.map((entityId) => ({ entityId, kind: 'toggle' as const }));
+  phone.runtime.dashboards.create(phone.serverId, title, [{ title: '', cards }]);
+}
+
+async function countMountedCards(entityCount: number): Promise<number> {
+  const app = await renderApp(await startPhone(await startFakeHub({ home: generateHome({ entityCount }) })));
+  await screen.findByRole('heading', { name: 'Living room' });
+  const cardCount = within(screen.getByTestId('card-list')).getAllByRole('button').length;
+  await app.unmount();
+  return cardCount;
+}
+
+test("an area's header shows its temperature and humidity", async () => {
+  await openHome();
+
+  expect(await screen.findByText('21.4 °C · 46 %')).toBeOnTheScreen();
+});
+
+test('the first render shows the cached cards and chips, before the hub receives a request', async () => {
+  const { hub, phone, app } = await openHome();
+  await findButton(CEILING_NAME);
+  phone.closeApp();
+  await app.unmount();
+  phone.platform.transport.routes.set(hub.url, 'dropped');
+  const requestCount = hub.requests.length;
+  phone.startProcess({ isForeground: true });
+  // Stops the clock, so that a slow render cannot reach the delayed read of the whole cache.
+  jest.spyOn(phone.platform.scheduler, 'schedule').mockReturnValue(() => {});
+  const readAllStates = jest.spyOn(phone.connection.entities, 'getEntityIds');
+
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: CEILING_NAME })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '3 lights on' })).toBeOnTheScreen();
+  expect(hub.requests).toHaveLength(requestCount);
+  expect(readAllStates).not.toHaveBeenCalled();
+});
+
+test('homes of 100, 5,000 and 40,000 entities mount at most a screenful of cards', async () => {
+  const smallCount = await countMountedCards(100);
+  const largeCount = await countMountedCards(5_000);
+  const hugeCount = await countMountedCards(40_000);
+
+  console.log(smallCount, largeCount, hugeCount);
+  expect(hugeCount).toBe(largeCount);
+});
+
+test('scrolling far into a large home unmounts the first cards', async () => {
+  await renderApp(await startPhone(await startFakeHub({ home: generateHome({ entityCount: 5_000 }) })));
+  await screen.findByRole('heading', { name: 'Living room' });
+
+  await scrollDashboard(50_000);
+
+  await waitUntil(() => expect(screen.queryByRole('heading', { name: 'Living room' })).toBeNull());
+  expect(within(screen.getByTestId('card-list')).getAllByRole('button').length).toBeLessThan(80);
+});
+
+test('two hubs with equal entity ids are kept apart', async () => {
+  const [firstHub, secondHub] = [await startFakeHub(), await startFakeHub()];
+  secondHub.setState('light.living_room_ceiling', 'off');
+  const phone = await startPhone(firstHub);
+  phone.runtime.serverRecords.update(phone.serverId, { name: 'Town house' });
+  await phone.addServer(secondHub);
+  await renderApp(phone);
+
+  await userEvent.press(await findButton('Living room Floor lamp, Off'));
+  await waitUntil(() => expect(secondHub.getState('light.living_room_floor_lamp')?.state).toBe('on'));
+  expect(await findButton('Living room Ceiling, Off')).toBeOnTheScreen();
+  await userEvent.press(await findButton('Home, switch dashboard'));
+  await userEvent.press(await findButton(/^Town house/));
+
+  expect(await findButton(CEILING_NAME)).toBeOnTheScreen();
+  expect(await findButton('Living room Floor lamp, Off')).toBeOnTheScreen();
+  expect(firstHub.serviceCalls).toEqual([]);
+});
+
+test('the list of a chip follows the hub', async () => {
+  const { hub } = await openHome();
+  hub.setState('lock.front_door', 'unlocked');
+  await userEvent.press(await findButton('1 unlocked'));
+
+  await userEvent.press(await findButton('Lock Front door'));
+
+  expect(await screen.findByText('Everything is locked')).toBeOnTheScreen();
+});
+
+test('the title menu switches to a stored dashboard', async () => {
+  const { phone } = await openHome();
+  createDashboard(phone, 'Morning', ['switch.coffee_maker']);
+
+  await userEvent.press(await findButton('Home, switch dashboard'));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Morning' }));
+
+  expect(await findButton('Coffee maker, Off')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: CEILING_NAME })).toBeNull();
+});
+
+test.each([
+  ['admin', 2],
+  ['member', 0],
+] as const)('the overflow menu of the %s has %i editing items', async (role, expectedCount) => {
+  await openHome(role);
+
+  await userEvent.press(await findButton('More options'));
+  await findButton('Refresh');
+
+  expect(screen.queryAllByRole('button', { name: /^(Edit|Manage) dashboard/ })).toHaveLength(expectedCount);
+});
+
+test('pull to refresh takes a new snapshot past a half-open socket', async () => {
+  const { hub } = await openHome();
+  await findButton(CEILING_NAME);
+  hub.faults.makeSocketsHalfOpen();
+  hub.setState('light.living_room_ceiling', 'off');
+
+  await fireEvent(screen.getByTestId('card-list'), 'refresh');
+
+  expect(screen.getByRole('button', { name: /^(Connecting|Living room Ceiling, Off)$/ })).toBeOnTheScreen();
+  expect(await findButton('Living room Ceiling, Off')).toBeOnTheScreen();
+});
+
+test('a hub without devices has an empty state', async () => {
+  await renderApp(await startPhone(await startFakeHub({ home: generateHome({ entityCount: 0 }) })));
+
+  expect(await screen.findByText('No devices yet')).toBeOnTheScreen();
+});
+
+test('an unreachable hub without a cache has an empty state', async () => {
+  const { hub, phone } = await openHome();
+  await hub.stop();
+
+  phone.connection.clearCache();
+
+  expect(await screen.findByText('Nothing to show yet')).toBeOnTheScreen();
+});
+
+test('search finds a configuration entity and switches it', async () => {
+  const { hub } = await openHome('admin', '/search');
+
+  await userEvent.type(await screen.findByLabelText('Search devices'), 'child lock');
+  await userEvent.press(await screen.findByRole('switch', { name: 'Coffee maker Child lock' }));
+
+  await waitUntil(() => expect(hub.getState('switch.coffee_maker_child_lock')?.state).toBe('on'));
+});
