@@ -65,9 +65,7 @@ export function LocationSection({ serverId }: { serverId: string }): ReactNode {
         {MODE_DESCRIPTIONS[mode]}
       </Text>
       {setting && mode !== 'off' && <PositionRow setting={setting} />}
-      {setting?.isPermissionDenied && (
-        <PermissionHint message="To share your location, allow precise location all the time in the settings." />
-      )}
+      {setting?.isPermissionDenied && <PermissionHint message="Allow precise location all the time to share it." />}
       {mode !== 'off' && !isProviderEnabled && (
         <Notice
           kind="warning"

@@ -77,11 +77,16 @@ export function applyFix(presence: Presence, zones: Zone[], fix: LocationFix, no
         fix.accuracyM <= PRECISE_ACCURACY_M ? removeZone(result, zone.id) : applyExit(result, zone.id, 'fix', nowMs);
     } else if (edgeDistanceM <= 0 || presence.zoneIds === null) {
       // A geofence's exit stays pending until that geofence reports an entry, since it will not report the exit again.
-      const isAwaitingGeofence = findDeparture(result, zone.id)?.cause === 'geofence' && presence.zoneIds !== null;
-      if (!isAwaitingGeofence) result = addZone(result, zone.id);
+      const departures = result.departures.filter(({ zoneId, cause }) => zoneId !== zone.id || cause === 'geofence');
+      result = { ...addZone(result, zone.id), departures };
     }
   }
   return result;
+}
+
+/** A precise fix decides by its centre, so that staying just outside a zone does not cause endless rechecks. */
+function isPossiblyInside(fix: LocationFix, zone: Zone): boolean {
+  return getEdgeDistanceM(fix, zone) <= (fix.accuracyM <= PRECISE_ACCURACY_M ? 0 : fix.accuracyM);
 }
 
 /** Confirms the departures that are due. One that `fix` contradicts is checked again later. */
@@ -89,7 +94,7 @@ export function resolveDepartures(presence: Presence, zones: Zone[], fix: Locati
   let result = presence;
   for (const { zoneId, cause } of presence.departures.filter(({ dueMs }) => dueMs <= nowMs)) {
     const zone = zones.find(({ id }) => id === zoneId);
-    if (fix && zone && getEdgeDistanceM(fix, zone) <= fix.accuracyM) {
+    if (fix && zone && isPossiblyInside(fix, zone)) {
       const otherDepartures = result.departures.filter((departure) => departure.zoneId !== zoneId);
       result = { ...result, departures: [...otherDepartures, { zoneId, cause, dueMs: nowMs + DEPARTURE_RECHECK_MS }] };
     } else {
