@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
-export const HistorySection: (props: { entityId: string }) => ReactNode = () => null;
-export const Sparkline: (props: { entityId: string; color: string; width: number; height: number }) => ReactNode = () =>
-  null;
+// Metro's `inlineRequires` loads Skia when the first chart renders, provided that no module uses it at its top level.
+export { HistorySection } from './history-section';
+export { Sparkline } from './sparkline';
