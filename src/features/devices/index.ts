@@ -1,0 +1,1 @@
+export { useOpenHubPage } from './use-open-hub-page';
