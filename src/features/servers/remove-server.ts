@@ -70,7 +70,10 @@ async function deactivateRegistration(core: Core, connection: ServerConnection, 
   connection.access.assertTrusted(address);
   const config = await fetchRegistrationConfig(core, address, webhook);
   if (!config) return;
-  const states = config.sensorIds.map((sensorId) => ({ type: 'sensor', unique_id: sensorId, state: 'unavailable' }));
+  // The config omits each sensor's type. The hub answers the wrong one with `not_registered`.
+  const states = ['sensor', 'binary_sensor'].flatMap((type) =>
+    config.sensorIds.map((sensorId) => ({ type, unique_id: sensorId, state: 'unavailable' })),
+  );
   if (states.length > 0) {
     await sendWebhookRequest(platform, address, webhook, { type: 'update_sensor_states', data: states });
   }

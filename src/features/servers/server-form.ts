@@ -35,7 +35,11 @@ export const serverFormSchema = z
     externalUrl: createUrlSchema('external'),
     isCloudEnabled: z.boolean(),
     homeSsids: z.array(z.string()),
-    headers: z.record(z.string(), z.string()),
+    // Entries, because the form library reads a dot in a key as a path.
+    headers: z.pipe(
+      z.array(z.tuple([z.string(), z.string()])),
+      z.transform((entries) => Object.fromEntries(entries)),
+    ),
   })
   .check(
     z.refine(({ internalUrl, externalUrl, isCloudEnabled }) => isCloudEnabled || !!internalUrl || !!externalUrl, {

@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const AppLockGate = ({ children }: { children: ReactNode }): ReactNode => children;
+export { AppLockGate } from './app-lock-gate';

@@ -1,0 +1,59 @@
+import type { Scene } from '../scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'settings-pages',
+    async run({ page, navigate, capture }) {
+      await navigate('/settings');
+      await page.getByRole('heading', { name: 'Settings' }).waitFor();
+      await capture('settings');
+      await page.getByRole('switch', { name: /^App lock/ }).click();
+      await page.getByText('not the official').scrollIntoViewIfNeeded();
+      await capture('settings-end');
+      await navigate('/privacy');
+      await page.getByText('The app collects nothing').waitFor();
+      await capture('settings-privacy');
+      await navigate('/connection-log');
+      await page.getByText('Since the app started').waitFor();
+      await capture('settings-connection-log');
+      await page.evaluate(() => {
+        window.preview.platform.settings.authenticationResult.set('cancelled');
+        window.preview.platform.isForeground.set(false);
+      });
+      await page.getByText('Home Companion is locked').waitFor();
+      await capture('settings-locked');
+    },
+  },
+  {
+    name: 'settings-backup',
+    async run({ page, navigate, capture }) {
+      await navigate('/backup');
+      const importButton = page.getByRole('button', { name: /^Import a backup/ });
+      await importButton.waitFor();
+      await capture('settings-backup');
+      await page.evaluate(() => window.preview.platform.settings.pickedText.set('{"format": "home-companion-backup",'));
+      await importButton.click();
+      await page.getByText('Nothing was imported').waitFor();
+      await capture('settings-backup-refused');
+      await page.evaluate(() => {
+        const { runtime, platform } = window.preview;
+        const serverId = runtime.connections.selected.get()?.serverId ?? '';
+        runtime.favourites.add(serverId, 'light.living_room_floor_lamp');
+        runtime.dashboards.create(serverId, 'Evening', []);
+        platform.settings.pickedText.set(runtime.settings.exportBackup().text);
+      });
+      await importButton.click();
+      await page.getByText('Will be imported').waitFor();
+      await capture('settings-import-preview');
+    },
+  },
+  {
+    name: 'settings-tv',
+    isTv: true,
+    async run({ page, navigate, capture }) {
+      await navigate('/settings');
+      await page.getByText('This TV').scrollIntoViewIfNeeded();
+      await capture('settings-tv');
+    },
+  },
+];

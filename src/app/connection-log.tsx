@@ -1,0 +1,1 @@
+export { ConnectionLogScreen as default } from '../features/settings/connection-log-screen';

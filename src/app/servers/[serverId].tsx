@@ -1,0 +1,1 @@
+export { ServerSettingsScreen as default } from '../../features/servers/server-settings-screen';

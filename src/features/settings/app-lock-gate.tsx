@@ -1,0 +1,70 @@
+import { usePathname } from 'expo-router';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { BackHandler, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../runtime/context';
+import { useObservable } from '../../runtime/hooks';
+import { EmptyState, useTheme } from '../../ui';
+
+/** Applies the settings that belong to the Activity's window, which can be recreated while the process lives. */
+function useWindowSettings(): void {
+  const { platform, settings, log } = useRuntime();
+  const { isAppLockEnabled, isScreenKeptOn } = useObservable(settings.deviceSettings);
+
+  useEffect(() => {
+    log.catchErrors('Setting the Recents preview', platform.settings.setRecentsPreviewHidden(isAppLockEnabled));
+  }, [platform, log, isAppLockEnabled]);
+
+  useEffect(() => {
+    if (!isScreenKeptOn) return;
+    log.catchErrors('Keeping the screen on', platform.settings.setKeepScreenOn(true));
+    return () => log.catchErrors('Releasing the screen', platform.settings.setKeepScreenOn(false));
+  }, [platform, log, isScreenKeptOn]);
+}
+
+function LockScreen(): ReactNode {
+  const { platform, settings, log } = useRuntime();
+  const { colors } = useTheme();
+  const isForeground = useObservable(platform.isForeground);
+  // The newest Modal is on top. A link can open a screen with a sheet, so this one is mounted again afterwards.
+  const modalKey = useDeferredValue(usePathname());
+  useEffect(() => {
+    if (isForeground) settings.appLock.promptIfDue();
+  }, [settings, isForeground]);
+
+  const unlock = (): void => log.catchErrors('Unlocking the app', settings.appLock.unlock());
+  return (
+    <Modal key={modalKey} statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>
+      <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="lock-outline"
+          title="Home Companion is locked"
+          message="Use your fingerprint, face or screen lock to open it."
+          action={{ label: 'Unlock', icon: 'fingerprint', onPress: unlock }}
+        />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** Covers the UI while the app is locked. Screens stay mounted behind it, so that no input is lost. */
+export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const isLocked = useObservable(useRuntime().settings.appLock.isLocked);
+  const [wasUnlocked, setWasUnlocked] = useState(!isLocked);
+  if (!isLocked && !wasUnlocked) setWasUnlocked(true);
+  useWindowSettings();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>
+        {wasUnlocked && children}
+      </View>
+      {isLocked && <LockScreen />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  content: { flexGrow: 1 },
+});
