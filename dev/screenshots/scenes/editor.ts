@@ -41,8 +41,8 @@ export const scenes: Scene[] = [
       await page.getByText('No cards yet').last().waitFor();
       await capture('editor-empty');
       await pressButton(page, 'Add cards');
-      await page.getByRole('radio', { name: /^Alarm/ }).click();
-      await page.getByRole('radio', { name: /^Back door/ }).click();
+      await page.getByRole('checkbox', { name: 'Alarm', exact: true }).click();
+      await page.getByRole('checkbox', { name: 'Back door' }).click();
       await capture('editor-picker');
       await pressButton(page, 'Add 2 cards');
       await pressButton(page, 'Dashboard options');
@@ -93,6 +93,31 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Close');
       await pressButton(page, 'Old fountain, No longer');
       await capture('editor-card-missing');
+    },
+  },
+  {
+    name: 'editor-full',
+    async run({ page, hub, navigate, capture }) {
+      const entityIds = Array.from({ length: 500 }, (_, index) => `light.lamp_${index + 1}`);
+      for (const entityId of entityIds) hub.setState(entityId, 'off');
+      const dashboardId = await page.evaluate((ids) => {
+        const { connections, dashboards } = window.preview.runtime;
+        const cards = ids.map((entityId) => ({ entityId, kind: 'toggle' as const }));
+        const result = dashboards.create(connections.selected.get()?.serverId ?? '', 'Lamps', [
+          { title: 'All', cards },
+        ]);
+        return result.type === 'saved' ? result.dashboardId : '';
+      }, entityIds);
+      await navigate(`/dashboards/${dashboardId}`);
+      await page.getByRole('button', { name: 'Lamp 1, Toggle' }).hover();
+      await page.mouse.wheel(0, 15_000);
+      await page.getByRole('button', { name: 'Move Lamp 255' }).hover();
+      await page.mouse.down();
+      await page.mouse.move(370, 500, { steps: 12 });
+      await capture('editor-full-drag');
+      await page.mouse.up();
+      await page.getByRole('button', { name: 'Undo last change', disabled: false }).waitFor();
+      await capture('editor-full');
     },
   },
   {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { EntityState } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useObservable } from '../../runtime/hooks';
-import { Button, EmptyState, moveItem, ReorderableRow, Screen, Section, useOverlays } from '../../ui';
+import { Button, EmptyState, moveItem, ReorderableRow, Screen, Section, useOverlays, useTheme } from '../../ui';
 import { ConnectionBanner, ServerScope } from '../controls';
 import { useEntityPicker } from '../entity-browser';
 import { FavouriteRow } from './favourite-row';
@@ -11,6 +11,8 @@ function FavouriteList(): ReactNode {
   const { favourites, connections } = useRuntime();
   const { serverId } = useConnection();
   const { runReportingErrors } = useOverlays();
+  // A TV is a separate install with favourites of its own.
+  const surfaceNames = useTheme().isTv ? 'on this TV' : 'in your car and on your watch';
   const pickEntity = useEntityPicker();
   const list = useObservable(favourites.list);
   const hasSeveralServers = useObservable(connections.all).length > 1;
@@ -34,12 +36,12 @@ function FavouriteList(): ReactNode {
       {list.length === 0 ? (
         <EmptyState
           icon="star-outline"
-          satelliteIcons={['lightbulb', 'car', 'watch', 'television']}
+          satelliteIcons={['lightbulb', 'car', 'watch', 'garage']}
           title="No favourites"
-          message="Star the devices you use most to have them at hand in your car, on your watch and on your TV."
+          message={`Star the devices you use most to have them at hand ${surfaceNames}.`}
         />
       ) : (
-        <Section footnote="Your car, watch and TV list favourites in this order. Select one to rename or remove it.">
+        <Section footnote={`They appear in this order ${surfaceNames}. Select one to rename or remove it.`}>
           {list.map((favourite, index) => (
             <ReorderableRow
               key={favourite.id}

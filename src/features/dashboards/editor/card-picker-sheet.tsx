@@ -1,9 +1,37 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, Sheet, SPACING } from '../../../ui';
+import { useEntity } from '../../../runtime/hooks';
+import { Button, Icon, Notice, RADIUS, Sheet, SPACING, Touchable, useTheme } from '../../../ui';
 import { EntityBrowser, EntityRow } from '../../entity-browser';
 import { MAX_CARD_COUNT } from '../store/records';
 import { formatCardLimitMessage, formatCount } from './texts';
+
+interface CheckboxRowProps {
+  entityId: string;
+  isChecked: boolean;
+  onPress(): void;
+}
+
+function CheckboxRow({ entityId, isChecked, onPress }: CheckboxRowProps): ReactNode {
+  const { colors } = useTheme();
+  const name = useEntity(entityId)?.friendlyName;
+  const checkbox = isChecked ? (
+    <Icon name="checkbox-marked" color={colors.primary} />
+  ) : (
+    <Icon name="checkbox-blank-outline" color={colors.secondaryText} />
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={name}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={{ borderRadius: RADIUS.field, paddingEnd: SPACING.gap }}
+    >
+      <EntityRow entityId={entityId} trailing={checkbox} />
+    </Touchable>
+  );
+}
 
 export interface CardPickerSheetProps {
   /** The number of cards that the dashboard has already. */
@@ -26,9 +54,9 @@ export function CardPickerSheet({ cardCount, onClose }: CardPickerSheetProps): R
     <Sheet isTall title="Add cards" onDismiss={() => onClose()}>
       <EntityBrowser
         renderRow={(entityId) => (
-          <EntityRow
+          <CheckboxRow
             entityId={entityId}
-            isSelected={selectedIds.includes(entityId)}
+            isChecked={selectedIds.includes(entityId)}
             onPress={() => toggleEntity(entityId)}
           />
         )}

@@ -101,7 +101,9 @@ export function CardItem({ row, drag, onPress, onShowMoves }: CardItemProps): Re
             icon="drag-horizontal-variant"
             label={`Move ${title}`}
             color={colors.secondaryText}
-            onPress={() => onShowMoves(title)}
+            onPress={() => {
+              if (!drag.isReleasing()) onShowMoves(title);
+            }}
           />
         </View>
       </GestureDetector>
@@ -143,5 +145,12 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingEnd: 4 },
   dimmed: { opacity: 0.35 },
   dropIndicator: { position: 'absolute', bottom: 0, start: 24, end: 24, height: 3, borderRadius: RADIUS.pill },
-  dragged: { position: 'absolute', start: 40, end: SPACING.gap, borderRadius: RADIUS.field, pointerEvents: 'none' },
+  dragged: {
+    position: 'absolute',
+    start: 72,
+    end: SPACING.gap,
+    opacity: 0.92,
+    borderRadius: RADIUS.field,
+    pointerEvents: 'none',
+  },
 });

@@ -26,7 +26,7 @@ async function pressButton(name: string | RegExp): Promise<void> {
 
 async function selectEntity(name: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Search devices'), name);
-  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(`^${name},`) }));
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
 test('creates a dashboard from the areas under the trimmed name', async () => {
@@ -166,4 +166,26 @@ test.each(['', '/import', '/:id'])('a member who opens /dashboards%s gets no edi
   await renderApp(phone, `/dashboards${suffix.replace(':id', addDashboard(phone, 'Morning').id)}`);
 
   expect(await screen.findByText('For administrators')).toBeOnTheScreen();
+});
+
+test('the snackbar restores a removed section with its cards', async () => {
+  const { phone } = await openEditor([COFFEE_MAKER, PUMP]);
+  await pressButton('Options for Main');
+  await pressButton(/^Remove section/);
+  expect(getCardEntityIds(phone)).toEqual([]);
+
+  await pressButton('Undo');
+
+  expect(getCardEntityIds(phone)).toEqual([[COFFEE_MAKER, PUMP]]);
+});
+
+test('renames a section', async () => {
+  await openEditor([COFFEE_MAKER]);
+
+  await pressButton('Options for Main');
+  await pressButton('Rename');
+  await fireEvent.changeText(await screen.findByLabelText('Title (optional)'), 'Kitchen');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Kitchen' })).toBeOnTheScreen();
 });

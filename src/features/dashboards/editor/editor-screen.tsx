@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo, useRef, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../runtime/context';
 import { useObservable } from '../../../runtime/hooks';
 import { Button, ButtonRow, EmptyState, IconButton, navigateBack, Screen, SPACING, useOverlays } from '../../../ui';
@@ -78,33 +78,37 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
         </ButtonRow>
       }
     >
-      <ShareNotice style={styles.notice} />
-      <View style={styles.list}>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={({ item }) => (
-            <View>
-              {renderRow(item)}
-              {item.key === drag.anchorKey && <DropIndicator />}
-            </View>
-          )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.listContent}
-          ListEmptyComponent={
-            <EmptyState
-              icon="view-dashboard-edit-outline"
-              satelliteIcons={['lightbulb', 'thermostat', 'lock', 'window-shutter']}
-              title="No cards yet"
-              message="Pick the devices for this dashboard. Each change is saved as you make it."
-              action={{ label: 'Add cards', icon: 'plus', onPress: () => void sectionActions.pickCards() }}
-            />
-          }
-        />
-        {drag.active && <DraggedCard {...drag.active} translationY={drag.translationY} />}
-      </View>
+      <ShareNotice dashboardId={dashboard.id} style={styles.notice} />
+      {rows.length === 0 ? (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          {' '}
+          <EmptyState
+            icon="view-dashboard-edit-outline"
+            satelliteIcons={['lightbulb', 'thermostat', 'lock', 'window-shutter']}
+            title="No cards yet"
+            message="Pick the devices for this dashboard. Each change is saved as you make it."
+            action={{ label: 'Add cards', icon: 'plus', onPress: () => void sectionActions.pickCards() }}
+          />
+        </ScrollView>
+      ) : (
+        <View style={styles.list}>
+          <FlashList
+            ref={listRef}
+            data={rows}
+            keyExtractor={(row) => row.key}
+            getItemType={(row) => row.type}
+            renderItem={({ item }) => (
+              <View>
+                {renderRow(item)}
+                {item.key === drag.anchorKey && <DropIndicator />}
+              </View>
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.listContent}
+          />
+          {drag.active && <DraggedCard {...drag.active} translationY={drag.translationY} />}
+        </View>
+      )}
       {openRow?.type === 'card' && (
         <CardSheet row={openRow} actions={cardActions} onClose={() => setOpenRowKey(null)} />
       )}
@@ -141,6 +145,7 @@ export function EditorScreen(): ReactNode {
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.margin },
   list: { flex: 1, overflow: 'hidden' },
+  emptyContent: { flexGrow: 1 },
   listContent: { paddingBottom: SPACING.margin },
   button: { flexGrow: 1, flexBasis: 130 },
 });

@@ -6,15 +6,23 @@ import { useRuntime } from '../../../runtime/context';
 import { useConnection, useSelector } from '../../../runtime/hooks';
 import { Notice } from '../../../ui';
 
+export interface ShareNoticeProps {
+  /** Limits the notice to one dashboard. */
+  dashboardId?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Appears while a change of a shared dashboard cannot reach the hub in scope. */
-export function ShareNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function ShareNotice({ dashboardId, style }: ShareNoticeProps): ReactNode {
   const { dashboards } = useRuntime();
   const connection = useConnection();
   const { serverId } = connection;
   const isConnected = useSelector(connection.status, isOnline);
   const error = useSelector(dashboards.shareErrors, (errors) => errors[serverId]);
   const hasPendingChange = useSelector(dashboards.shares, (shares) =>
-    shares.some((share) => share.serverId === serverId && share.pendingChangeId),
+    shares.some(
+      (share) => (dashboardId ? share.id === dashboardId : share.serverId === serverId) && share.pendingChangeId,
+    ),
   );
   if (!hasPendingChange || (isConnected && !error)) return null;
   return (

@@ -1,9 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { useRuntime } from '../../../runtime/context';
 import type { CardLocation } from '../store/layout-edits';
 import type { Card } from '../store/records';
 import { type CardRow, type EditorRow, findAnchorIndex, getDropLocation } from './editor-rows';
+
+/** A pointer's release can end a drag and also press the handle. */
+const RELEASE_WINDOW_MS = 200;
 
 export interface CardDrag {
   /** The card being dragged, with the top of its row in the list's viewport when the drag started. */
@@ -11,6 +15,8 @@ export interface CardDrag {
   /** The row below which the card would land. */
   anchorKey: string | null;
   translationY: SharedValue<number>;
+  /** Whether a drag ended within `RELEASE_WINDOW_MS`. */
+  isReleasing(): boolean;
   startDrag(row: CardRow): void;
   updateDrag(row: CardRow, translationY: number): void;
   endDrag(row: CardRow, translationY: number, isCancelled: boolean): void;
@@ -22,6 +28,8 @@ export function useCardDrag(
   rows: readonly EditorRow[],
   onDrop: (card: Card, location: CardLocation) => void,
 ): CardDrag {
+  const { scheduler } = useRuntime().platform;
+  const releaseTimeMs = useRef(0);
   const [active, setActive] = useState<CardDrag['active']>(null);
   const [anchorKey, setAnchorKey] = useState<string | null>(null);
   const translationY = useSharedValue(0);
@@ -42,6 +50,7 @@ export function useCardDrag(
   }
 
   function endDrag(row: CardRow, offsetY: number, isCancelled: boolean): void {
+    releaseTimeMs.current = scheduler.getTimeMs();
     setActive(null);
     setAnchorKey(null);
     const anchorRow = isCancelled ? undefined : findAnchorRow(row, offsetY);
@@ -55,6 +64,7 @@ export function useCardDrag(
     translationY,
     startDrag,
     endDrag,
+    isReleasing: () => scheduler.getTimeMs() - releaseTimeMs.current < RELEASE_WINDOW_MS,
     updateDrag: (row, offsetY) => setAnchorKey(findAnchorRow(row, offsetY)?.key ?? null),
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDomain } from '../../../entities';
 import { getCardKinds } from './card-kinds';
 import { convertLovelaceConfig, type ImportedView } from './lovelace-import';
