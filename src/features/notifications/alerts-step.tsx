@@ -1,17 +1,108 @@
-import type { ReactNode } from 'react';
-import { Button, EmptyState } from '../../ui';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../runtime/context';
+import { useServer } from '../../runtime/hooks';
+import { Button, Illustration, ListRow, Notice, Section, SPACING, Text, useOverlays } from '../../ui';
+import { ServerScope } from '../controls';
+import { useAlertController, useAlertSettings } from './hooks';
+import { PermissionHint } from './permission-hint';
+import { QUEUE_EXPLANATION, QUEUE_NEEDS_ADMIN, QUEUE_QUESTION } from './queue-texts';
+import { useQueueChoice } from './use-queue-choice';
 
 export interface AlertsStepProps {
   serverId: string;
   onDone(): void;
 }
 
-/** The body of registration's last step. */
-export function AlertsStep({ onDone }: AlertsStepProps): ReactNode {
+function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNode {
+  const { notifications, log } = useRuntime();
+  const controller = useAlertController();
+  const settings = useAlertSettings();
+  const isAdmin = useServer()?.userIsAdmin;
+  const { runReportingErrors } = useOverlays();
+  const { failure, choose } = useQueueChoice();
+  const [keepsAlerts, setKeepsAlerts] = useState<boolean | null>(null);
+  const [isBusy, setBusy] = useState(false);
+
+  async function turnOn(answer: boolean): Promise<void> {
+    setBusy(true);
+    await runReportingErrors(async () => {
+      if (!(await controller.enable())) return;
+      // Some devices have no such dialog. Alerts are on without the exemption, and their settings offer it again.
+      await notifications
+        .requestBatteryExemption()
+        .catch((error: unknown) => log.addError('Requesting the battery exemption', error));
+      if (await choose(answer)) onDone();
+    });
+    setBusy(false);
+  }
+
   return (
     <>
-      <EmptyState icon="bell-ring" title="Get alerts from your home" message="They come straight from your hub." />
-      <Button label="Not now" variant="text" onPress={onDone} />
+      <View style={styles.introduction}>
+        <Illustration
+          icon="bell-ring"
+          satelliteIcons={['doorbell', 'smoke-detector', 'garage', 'water-alert']}
+          size={140}
+        />
+        <Text isSecondary isCentered>
+          Alerts come straight from your hub, with no other service in between. Android will ask to allow notifications
+          and to let the app run in the background.
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={QUEUE_QUESTION}>
+        <Section
+          title={QUEUE_QUESTION}
+          footnote={isAdmin ? QUEUE_EXPLANATION : `${QUEUE_EXPLANATION} ${QUEUE_NEEDS_ADMIN}`}
+        >
+          <ListRow
+            icon="tray-arrow-down"
+            tone={keepsAlerts === true ? 'primary' : 'neutral'}
+            title="Yes, keep them"
+            subtitle="They arrive when this phone is back online"
+            isSelected={keepsAlerts === true}
+            isDisabled={isBusy}
+            onPress={() => setKeepsAlerts(true)}
+          />
+          <ListRow
+            icon="tray-remove"
+            tone={keepsAlerts === false ? 'primary' : 'neutral'}
+            title="No"
+            subtitle="Alerts sent in that time are lost"
+            isSelected={keepsAlerts === false}
+            isDisabled={isBusy}
+            onPress={() => setKeepsAlerts(false)}
+          />
+        </Section>
+      </View>
+      {settings?.isPermissionMissing && <PermissionHint />}
+      {failure && (
+        <Notice kind="warning" icon="tray-alert" title="Alerts are on, but missed ones aren't kept" message={failure} />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          isLarge
+          label={failure ? 'Try again' : 'Turn on alerts'}
+          isDisabled={keepsAlerts === null}
+          isBusy={isBusy}
+          onPress={() => keepsAlerts !== null && void turnOn(keepsAlerts)}
+        />
+        <Button label="Not now" variant="text" onPress={onDone} />
+      </View>
     </>
   );
 }
+
+/** The body of registration's last step. Nothing is requested or created before the user turns alerts on. */
+export function AlertsStep({ serverId, onDone }: AlertsStepProps): ReactNode {
+  return (
+    <ServerScope serverId={serverId}>
+      <AlertsStepContent onDone={onDone} />
+    </ServerScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.margin },
+  buttons: { marginTop: 'auto', gap: SPACING.gap },
+});

@@ -1,2 +1,3 @@
 export { AlertsStep } from './alerts-step';
-export const useUnreadCount = (): number => 0;
+export { useUnreadCount } from './hooks';
+export { useTrayNavigation } from './use-alert-commands';
