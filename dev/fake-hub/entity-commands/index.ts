@@ -1,4 +1,11 @@
 import type { Hub } from '../core/hub';
+import { registerForecasts } from './forecasts';
+import { registerPictures } from './pictures';
+import { registerTodoLists } from './todo';
 
-/** Adds to-do items, forecasts, and camera and image routes. `hub.services.add` replaces a service's handler. */
-export const registerEntityCommands: (hub: Hub) => void = () => {};
+/** Adds to-do items, forecasts, camera streams, and the pictures of cameras, images and media players. */
+export function registerEntityCommands(hub: Hub): void {
+  registerTodoLists(hub);
+  registerForecasts(hub);
+  registerPictures(hub);
+}

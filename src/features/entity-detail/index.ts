@@ -1,3 +1,1 @@
-import type { ReactNode } from 'react';
-
-export const EntityDetail: (props: { entityId: string; onClose(): void }) => ReactNode = () => null;
+export { EntityDetail } from './entity-detail';

@@ -1,0 +1,67 @@
+import { isObject } from '../../common/parse';
+import { type DisplayContext, type EntityState, formatAttributeValue, formatIdentifier } from '../../entities';
+
+export interface AttributeRow {
+  name: string;
+  label: string;
+  value: string;
+}
+
+/** Attributes that only tell an app how to display the entity. */
+const DISPLAY_NAMES = new Set([
+  'friendly_name',
+  'icon',
+  'entity_picture',
+  'entity_picture_local',
+  'supported_features',
+  'display_precision',
+  'editable',
+  'order',
+  // The members of a group have their own section.
+  'entity_id',
+]);
+
+const LABELS = new Map([
+  ['hvac_action', 'Activity'],
+  ['hvac_modes', 'Modes'],
+  ['hs_color', 'Hue and saturation'],
+  ['rgb_color', 'Red, green and blue'],
+  ['xy_color', 'Colour coordinates'],
+  ['color_temp_kelvin', 'Colour temperature'],
+  ['min_color_temp_kelvin', 'Warmest white'],
+  ['max_color_temp_kelvin', 'Coolest white'],
+  ['min_temp', 'Lowest target'],
+  ['max_temp', 'Highest target'],
+  ['target_temp_low', 'Heat to'],
+  ['target_temp_high', 'Cool to'],
+  ['target_temp_step', 'Target step'],
+  ['device_class', 'Type'],
+  ['unit_of_measurement', 'Unit'],
+  ['gps_accuracy', 'GPS accuracy'],
+  ['effect_list', 'Effects'],
+  ['source_list', 'Sources'],
+]);
+
+const SECRET_NAME_PATTERN = /token|password|passcode|passphrase|secret|api_?key|(^|_)(pin|psk)$/i;
+const URL_PARAMETER_PATTERN = /([?&][\w-]*(?:token|sig|key|password|secret)[\w-]*=)[^&\s]+/gi;
+const URL_USER_PATTERN = /(\/\/)[^/\s@]+:[^/\s@]*@/g;
+
+/** Removes secret keys at any depth, and the credentials inside URLs. */
+function removeSecrets(value: unknown): unknown {
+  if (typeof value === 'string') return value.replace(URL_PARAMETER_PATTERN, '$1…').replace(URL_USER_PATTERN, '$1');
+  if (Array.isArray(value)) return value.map(removeSecrets);
+  if (!isObject(value)) return value;
+  const publicEntries = Object.entries(value).filter(([name]) => !SECRET_NAME_PATTERN.test(name));
+  return Object.fromEntries(publicEntries.map(([name, item]) => [name, removeSecrets(item)]));
+}
+
+/** Returns the attributes that have a value, in plain words and without credentials. */
+export function getAttributeRows(entity: EntityState, context: DisplayContext): AttributeRow[] {
+  return Object.entries(entity.attributes)
+    .filter(([name, value]) => value !== null && !DISPLAY_NAMES.has(name) && !SECRET_NAME_PATTERN.test(name))
+    .map(([name, value]) => ({
+      name,
+      label: LABELS.get(name) ?? formatIdentifier(name.replace('color', 'colour')),
+      value: formatAttributeValue(entity, name, removeSecrets(value), context),
+    }));
+}
