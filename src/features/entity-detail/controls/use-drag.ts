@@ -12,11 +12,10 @@ import { DURATION_MS } from '../../../ui';
 import { clamp, getFraction, getValueAt } from './range';
 import type { Adjustment } from './use-adjustment';
 
-/** A drag activates before the scroll view around it does, except when it crosses a horizontal slider. */
-const ACTIVATION_OPTIONS: Record<'horizontal' | 'free', Parameters<typeof usePanGesture>[0]> = {
-  horizontal: { activeOffsetX: [-6, 6], failOffsetY: [-12, 12] },
-  free: { minDistance: 2 },
-};
+/** In dp. A drag must activate before the scroll view around it does. */
+const ACTIVATION_OFFSET: [number, number] = [-3, 3];
+/** On a horizontal slider, the axis on which the finger first moves this far decides between a drag and a scroll. */
+const SCROLL_OFFSET: [number, number] = [-6, 6];
 
 export interface Drag {
   gesture: PanGesture;
@@ -27,7 +26,7 @@ export interface Drag {
 /** `getEventFraction` is a worklet. It also receives the thumb's position at the start of the drag and its current one. */
 export function useDrag(
   adjustment: Adjustment,
-  direction: keyof typeof ACTIVATION_OPTIONS,
+  direction: 'horizontal' | 'free',
   getEventFraction: (event: PanGestureActiveEvent, startFraction: number, currentFraction: number) => number,
 ): Drag {
   const { label, value, range, limits, isDisabled, updateDrag, finishDrag, cancelDrag } = adjustment;
@@ -42,8 +41,11 @@ export function useDrag(
     if (dragValue.get() === null) fraction.set(withTiming(restingFraction, { duration: DURATION_MS.change }));
   }, [dragValue, fraction, restingFraction, adjustment.isHeld]);
 
+  const isHorizontal = direction === 'horizontal';
   const gesture = usePanGesture({
-    ...ACTIVATION_OPTIONS[direction],
+    activeOffsetX: isHorizontal ? SCROLL_OFFSET : ACTIVATION_OFFSET,
+    activeOffsetY: isHorizontal ? undefined : ACTIVATION_OFFSET,
+    failOffsetY: isHorizontal ? SCROLL_OFFSET : undefined,
     testID: `drag-${label}`,
     enabled: !isDisabled,
     onActivate: () => {
