@@ -1,0 +1,1 @@
+export { EditTagScreen as default } from '../../features/nfc/tag-screens';

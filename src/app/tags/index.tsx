@@ -1,0 +1,1 @@
+export { TagListScreen as default } from '../../features/nfc/tag-list-screen';

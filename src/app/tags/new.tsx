@@ -1,0 +1,1 @@
+export { NewTagScreen as default } from '../../features/nfc/tag-screens';

@@ -1,0 +1,1 @@
+export { EditWidgetScreen as default } from '../../features/widgets/widget-form-screens';

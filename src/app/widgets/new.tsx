@@ -1,0 +1,1 @@
+export { NewWidgetScreen as default } from '../../features/widgets/widget-form-screens';

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import type { Binding } from '../../actions/binding';
+import { describeServiceCall, type EntityState } from '../../entities';
+import { useRuntime } from '../../runtime/context';
+import { ServerScopeContext, useEntity, useHome, useObservable, useServer } from '../../runtime/hooks';
+import { ListRow, type ListRowProps, useOverlays } from '../../ui';
+import { presentBinding } from './binding-item';
+import type { BindingDraft } from './binding-records';
+
+export interface BindingRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
+  binding: Binding;
+  /** Replaces the description of the action. */
+  warning?: string;
+}
+
+/** What a binding does, in the user's words: "Unlock Front door". */
+export function describeBinding({ call }: Pick<BindingDraft, 'call'>, entity: EntityState | undefined): string {
+  if (!entity) return 'No longer on your hub';
+  return call ? describeServiceCall(call, entity.friendlyName) : entity.friendlyName;
+}
+
+function ScopedBindingRow({ binding, warning, ...rowProps }: BindingRowProps): ReactNode {
+  const entity = useEntity(binding.entityId);
+  const server = useServer();
+  const hasSeveralServers = useObservable(useRuntime().serverRecords).length > 1;
+  const { icon, tone, stateText } = presentBinding(binding, entity, useHome(), { isStale: false, updatedAtMs: null });
+  const description = describeBinding(binding, entity);
+  const details = [
+    description !== binding.label && description,
+    entity && stateText,
+    hasSeveralServers && server?.name,
+  ];
+  return (
+    <ListRow
+      {...rowProps}
+      icon={icon}
+      tone={tone}
+      title={binding.label}
+      subtitle={warning ?? details.filter(Boolean).join(' · ')}
+    />
+  );
+}
+
+/** A live row for a binding of any server. */
+export function BindingRow(props: BindingRowProps): ReactNode {
+  const connection = useRuntime().connections.find(props.binding.serverId);
+  if (!connection) return null;
+  return (
+    <ServerScopeContext value={connection}>
+      <ScopedBindingRow {...props} />
+    </ServerScopeContext>
+  );
+}
+
+/** Returns a function that deletes a binding after asking, with `message` as the consequence. */
+export function useDeleteBinding(): (binding: Binding, message: string) => Promise<void> {
+  const { bindings } = useRuntime();
+  const { askConfirmation, runReportingErrors } = useOverlays();
+  return async ({ id, label }, message) => {
+    const options = { title: `Delete ${label}?`, message, confirmLabel: 'Delete', isDestructive: true };
+    if (await askConfirmation(options)) await runReportingErrors(() => bindings.remove(id));
+  };
+}

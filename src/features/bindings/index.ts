@@ -1,0 +1,2 @@
+export { BindingForm, type SubmitAction } from './binding-form';
+export { BindingRow, describeBinding, useDeleteBinding } from './binding-row';

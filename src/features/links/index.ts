@@ -1,0 +1,1 @@
+export { ConfirmationRequest } from './confirmation-request';
