@@ -6,6 +6,8 @@ import { sendRestRequest } from './rest';
 import type { Webhook } from './webhook';
 
 const APP_NAME = 'Home Companion';
+/** Ends the model of a TV install, by which phones find it in the device registry. */
+export const TV_MODEL_SUFFIX = ' (Android TV)';
 
 const registrationSchema = z.object({
   webhook_id: z.string(),
@@ -19,7 +21,7 @@ export function describeDevice(info: DeviceInfo, deviceName: string): Record<str
     app_version: info.appVersion,
     device_name: deviceName,
     manufacturer: info.manufacturer,
-    model: info.model,
+    model: info.isTv ? info.model + TV_MODEL_SUFFIX : info.model,
     // Without `os_version` the hub accepts the registration but never loads its webhook.
     os_version: info.osVersion,
   };
