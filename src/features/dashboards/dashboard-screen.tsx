@@ -34,22 +34,24 @@ export function DashboardScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const [detailEntityId, setDetailEntityId] = useState<string | null>(null);
   const closeDetail = useCallback(() => setDetailEntityId(null), []);
-  // The rail covers the left inset, and the bottom bar the bottom one.
+  const isDetailOpen = hasTwoPanes && detailEntityId !== null;
+  // The rail covers the left inset, the bottom bar the bottom one, and the detail pane the right one.
   const safeArea = {
     paddingTop: insets.top,
-    paddingRight: insets.right,
+    paddingRight: isDetailOpen ? 0 : insets.right,
     paddingLeft: hasRail ? 0 : insets.left,
     paddingBottom: hasRail ? insets.bottom : 0,
   };
   return (
-    <View style={[styles.screen, safeArea, { backgroundColor: colors.page }]}>
-      <DashboardPane onOpen={hasTwoPanes ? setDetailEntityId : openEntityRoute} />
-      {hasTwoPanes && detailEntityId && <DetailPane entityId={detailEntityId} onClose={closeDetail} />}
+    <View style={[styles.screen, { backgroundColor: colors.page }]}>
+<View style={[styles.fill, safeArea]}><DashboardPane onOpen={hasTwoPanes ? setDetailEntityId : openEntityRoute} /></View>
+      {isDetailOpen && <DetailPane entityId={detailEntityId} onClose={closeDetail} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   screen: { flex: 1, flexDirection: 'row' },
   detailPane: { width: DETAIL_PANE_WIDTH, borderStartWidth: 1 },
 });

@@ -20,7 +20,7 @@ export function CameraCard(card: CardProps): ReactNode {
       <View style={[styles.picture, { backgroundColor: palette.raised }]}>
         <HubImage
           path={path && `${path}${path.includes('?') ? '&' : '?'}time=${tickTimeMs}`}
-          contentFit="cover"
+          contentFit="contain"
           accessibilityLabel="Snapshot"
           style={StyleSheet.absoluteFill}
           fallback={<Icon name="camera-off-outline" size={40} color={palette.secondaryText} />}
@@ -40,6 +40,6 @@ export function CameraCard(card: CardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { height: 200, alignItems: 'center', justifyContent: 'center' },
+  picture: { width: '100%', aspectRatio: 16 / 9, maxHeight: 320, alignItems: 'center', justifyContent: 'center' },
   caption: { minHeight: 64, paddingVertical: 12 },
 });

@@ -42,7 +42,7 @@ export function LevelCard(props: CardProps): ReactNode {
   const { locale } = useHome();
   // An active entity that reports no level is drawn full.
   const level = presentation.level ?? (presentation.tone === 'neutral' ? 0 : 100);
-  const { gesture, dragLevel, previewLevel, onLayout, setLevel } = useLevelDrag(entity.entityId, level, !isDisabled);
+  const { gesture, dragLevel, previewLevel, onLayout, filterPress, setLevel } = useLevelDrag(entity.entityId, level, !isDisabled);
   const isDragging = previewLevel !== null;
   const card = isDragging ? { ...props, colors: getCardColors(palette, getActiveTone(entity), false) } : props;
 
@@ -56,6 +56,8 @@ export function LevelCard(props: CardProps): ReactNode {
       <View collapsable={false} onLayout={onLayout} style={styles.frame}>
         <CardSurface
           card={card}
+          onPress={() => filterPress(card.onPress)}
+          onLongPress={() => filterPress(card.onLongPress)}
           accessibilityActions={isDisabled ? undefined : LEVEL_ACTIONS}
           onAccessibilityAction={stepLevel}
           style={[cardStyles.tile, { backgroundColor: palette.card }]}

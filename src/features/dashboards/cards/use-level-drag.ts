@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
@@ -10,6 +10,8 @@ import { createThrottle, useRunAction } from '../../controls';
 
 /** A finger must move this far sideways, and less than this vertically, before a scroll becomes a drag. */
 const ACTIVATION_DISTANCE = 12;
+/** Lifting the finger after a drag can also arrive as a press. */
+const PRESS_SUPPRESSION_MS = 300;
 /** A motor gets only the final position: it cannot follow a finger, and a garage door asks for confirmation. */
 const MOTORISED_DOMAINS = new Set(['cover', 'valve']);
 
@@ -21,6 +23,8 @@ export interface LevelDrag {
   previewLevel: number | null;
   /** The card's width is the distance from 0 to 100. */
   onLayout(event: LayoutChangeEvent): void;
+  /** Runs `handlePress`, unless the press is part of a drag. */
+  filterPress(handlePress: () => void): void;
   /** Sends one level at once. */
   setLevel(level: number): void;
 }
@@ -33,6 +37,7 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
   const dragLevel = useSharedValue<number | null>(null);
   const startLevel = useSharedValue(0);
   const width = useSharedValue(1);
+  const suppressedUntilMs = useRef(0);
 
   const throttle = useMemo(
     () =>
@@ -50,12 +55,14 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
   }, [previewLevel, dragLevel]);
 
   function updateDrag(nextLevel: number): void {
+    suppressedUntilMs.current = Infinity;
     setPreviewLevel(nextLevel);
     if (nextLevel === 0 || nextLevel === 100) device.vibrate('limit');
     if (!MOTORISED_DOMAINS.has(getDomain(entityId))) throttle.update(nextLevel);
   }
 
   function finishDrag(finalLevel: number | null): void {
+    suppressedUntilMs.current = scheduler.getTimeMs() + PRESS_SUPPRESSION_MS;
     if (finalLevel === null) throttle.cancel();
     else throttle.finish(finalLevel);
     setPreviewLevel(null);
@@ -88,6 +95,9 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
     dragLevel,
     previewLevel,
     onLayout: ({ nativeEvent }) => width.set(nativeEvent.layout.width),
+    filterPress(handlePress) {
+      if (scheduler.getTimeMs() >= suppressedUntilMs.current) handlePress();
+    },
     setLevel: throttle.finish,
   };
 }

@@ -5,10 +5,11 @@ import { SPACING } from '../../../ui';
 import { EntityCard } from '../cards/entity-card';
 import { createRows, getColumnSpan, getRowType, isSameRow, type Row } from '../layout/rows';
 import type { ViewCard, ViewSection } from '../layout/sections';
+import { ListCell } from './list-cell';
 import { SectionHeader } from './section-header';
 
 export interface CardListHandle {
-  scrollToSection(sectionId: string): void;
+  scrollToSection(sectionId: string): Promise<void>;
 }
 
 /** Both must keep their identity, or every card renders again. */
@@ -54,7 +55,6 @@ const RowView = memo(function RowView({ row, onOpen, onRepoint }: RowViewProps):
 }, hasSameProps);
 
 const getRowKey = (row: Row): string => row.key;
-const NO_POSITION_ANCHOR = { disabled: true };
 
 /** The sections of a dashboard. Only the rows near the screen are mounted. */
 export function CardList(props: CardListProps): ReactNode {
@@ -66,9 +66,11 @@ export function CardList(props: CardListProps): ReactNode {
     [onOpen, onRepoint],
   );
   useImperativeHandle(ref, () => ({
-    scrollToSection(sectionId) {
+    async scrollToSection(sectionId) {
       const index = rows.findIndex(({ key }) => key === sectionId);
-      if (index >= 0) void listRef.current?.scrollToIndex({ index });
+      await listRef.current?.scrollToIndex({ index });
+      // The first scroll relies on estimated heights. The rows around the target are measured now.
+      await listRef.current?.scrollToIndex({ index });
     },
   }));
 
@@ -80,10 +82,10 @@ export function CardList(props: CardListProps): ReactNode {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Preferences } from '../../../storage/preferences';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRuntime } from '../../../runtime/context';
 import { useConnection, useServer } from '../../../runtime/hooks';
-import { Icon, IconButton, type MenuItem, MIN_TARGET_SIZE, RADIUS, Text, Touchable, useOverlays } from '../../../ui';
+import { Icon, IconButton, type MenuItem, MIN_TARGET_SIZE, RADIUS, SPACING, Text, Touchable, useOverlays } from '../../../ui';
+import { useCreateDashboard } from '../editor/use-create-dashboard';
 import type { Dashboard } from '../service';
 import { StatusPill } from './status-pill';
 
 const GENERATED_TITLE = 'Home';
+/** Above this font scale, the status pill would leave no room for the title. */
+const MAX_INLINE_PILL_FONT_SCALE = 1.3;
 
 export interface DashboardBarProps {
   /** Undefined for the generated dashboard. */
@@ -18,10 +20,10 @@ export interface DashboardBarProps {
 }
 
 function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
-  const { dashboards, preferences, serverRecords } = useRuntime();
+  const { dashboards, preferences, serverRecords, servers } = useRuntime();
   const { serverId } = useConnection();
   const { runReportingErrors } = useOverlays();
-  const select = (changes: Partial<Preferences>): void => void runReportingErrors(() => preferences.update(changes));
+  const selectDashboard = (selectedDashboardId: string | null): void => void runReportingErrors(() => preferences.update({ selectedDashboardId }));
 
   return () => [
     {
@@ -29,7 +31,7 @@ function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
       subtitle: 'All devices, by area',
       icon: 'home-outline',
       isSelected: selectedId === undefined,
-      onPress: () => select({ selectedDashboardId: null }),
+      onPress: () => selectDashboard(null),
     },
     ...dashboards
       .observeList(serverId)
@@ -39,7 +41,7 @@ function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
         subtitle: isShared ? 'Shared with the household' : undefined,
         icon: isShared ? 'account-group-outline' : 'view-dashboard-outline',
         isSelected: id === selectedId,
-        onPress: () => select({ selectedDashboardId: id }),
+        onPress: () => selectDashboard(id),
       })),
     ...serverRecords
       .get()
@@ -49,34 +51,35 @@ function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
         title: name,
         subtitle: 'Switch to this server',
         icon: 'swap-horizontal',
-        onPress: () => select({ selectedServerId: id, selectedDashboardId: null }),
+        onPress: () => void runReportingErrors(() => servers.selectServer(id)),
       })),
   ];
 }
 
-function createAdminItems(dashboard: Dashboard | undefined): MenuItem[] {
-  const manageItem = {
-    title: 'Manage dashboards',
-    icon: 'view-dashboard-edit',
-    onPress: () => router.push('/dashboards'),
-  };
-  if (!dashboard) return [manageItem];
-  const editItem = {
-    title: 'Edit dashboard',
-    icon: 'pencil',
-    onPress: () => router.push(`/dashboards/${dashboard.id}`),
-  };
-  return [editItem, manageItem];
+function useAdminItems(dashboard: Dashboard | undefined): MenuItem[] {
+  const { createFromAreas } = useCreateDashboard();
+  if (!useServer()?.userIsAdmin) return [];
+  return [
+    {
+      title: 'Edit dashboard',
+      subtitle: dashboard ? undefined : 'Makes a copy that you can arrange',
+      icon: 'pencil',
+      onPress: () => (dashboard ? router.push(`/dashboards/${dashboard.id}`) : void createFromAreas()),
+    },
+    { title: 'Manage dashboards', icon: 'view-dashboard-edit', onPress: () => router.push('/dashboards') },
+  ];
 }
 
 export function DashboardBar({ dashboard, menuItems }: DashboardBarProps): ReactNode {
   const server = useServer();
   const { showMenu } = useOverlays();
   const createSwitcherItems = useSwitcherItems(dashboard?.id);
+  const adminItems = useAdminItems(dashboard);
+  const isPillInline = useWindowDimensions().fontScale <= MAX_INLINE_PILL_FONT_SCALE;
   const title = dashboard?.title ?? GENERATED_TITLE;
 
   return (
-    <View style={styles.bar}>
+    <><View style={styles.bar}>
       <View style={styles.titleSlot}>
         <Touchable
           aria-label={`${title}, switch dashboard`}
@@ -89,14 +92,14 @@ export function DashboardBar({ dashboard, menuItems }: DashboardBarProps): React
           <Icon name="chevron-down" />
         </Touchable>
       </View>
-      <StatusPill />
+      {isPillInline && <StatusPill />}
       <IconButton icon="magnify" label="Search" onPress={() => router.push('/search')} />
       <IconButton
         icon="dots-vertical"
         label="More options"
-        onPress={() => showMenu(title, [...menuItems, ...(server?.userIsAdmin ? createAdminItems(dashboard) : [])])}
+        onPress={() => showMenu(title, [...menuItems, ...adminItems])}
       />
-    </View>
+    </View>{!isPillInline && <View style={styles.pillRow}><StatusPill /></View>}</>
   );
 }
 
@@ -112,4 +115,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   title: { flexShrink: 1 },
+  pillRow: { flexDirection: 'row', paddingHorizontal: SPACING.margin },
 });

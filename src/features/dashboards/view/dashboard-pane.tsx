@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCanControl } from '../../../runtime/hooks';
 import { IconButton, type MenuItem, SPACING, useOverlays } from '../../../ui';
 import { ConnectionBanner } from '../../controls';
+import { RegistrationBanner } from '../../servers';
 import { getColumnCount } from '../layout/rows';
 import { CardList, type CardListHandle } from './card-list';
 import { DashboardBar } from './dashboard-bar';
@@ -35,7 +36,7 @@ export const DashboardPane = memo(function DashboardPane({ onOpen }: { onOpen(en
     const sectionId = await showSheet<string>((close) => (
       <SectionPicker title={jumpTitle} sections={allSections} onClose={close} />
     ));
-    if (sectionId) listRef.current?.scrollToSection(sectionId);
+    if (sectionId) await listRef.current?.scrollToSection(sectionId);
   }
 
   const menuItems: MenuItem[] = [
@@ -47,6 +48,7 @@ export const DashboardPane = memo(function DashboardPane({ onOpen }: { onOpen(en
     <View style={styles.fill} onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || undefined)}>
       <DashboardBar dashboard={dashboard} menuItems={menuItems} />
       <ConnectionBanner style={styles.banner} />
+      <RegistrationBanner style={styles.banner} />
       {hasCards && canControl && (
         <View style={styles.chips}>
           <View style={styles.fill}>
