@@ -34,18 +34,27 @@ export function isLocalHost(host: string): boolean {
   return !host.includes('.') || LOCAL_SUFFIXES.some((suffix) => host.endsWith(suffix));
 }
 
+/** The URL parser has the last word, as on malformed punycode. */
+function normalizeHost(host: string): string | InvalidUrl {
+  try {
+    return new URL(`http://${host}`).hostname;
+  } catch {
+    return createInvalidUrl(`“${host}” isn't a valid host name.`);
+  }
+}
+
 function parseHost(text: string): string | InvalidUrl {
   if (text.startsWith('[')) {
     const address = text.slice(1, -1);
     const isValid = text.endsWith(']') && !address.includes('%') && ipaddr.IPv6.isValid(address);
-    return isValid ? new URL(`http://${text}`).hostname : createInvalidUrl("This isn't a valid IPv6 address.");
+    return isValid ? normalizeHost(text) : createInvalidUrl("This isn't a valid IPv6 address.");
   }
   const labels = text.replace(/\.$/, '').split('.');
   if (text === '') return createInvalidUrl("The address is missing the hub's name or IP address.");
   if (labels.includes('')) return createInvalidUrl('The address has an extra dot.');
   const invalidCharacter = /[^a-z0-9._-]/u.exec(text)?.[0];
   if (invalidCharacter) return createInvalidUrl(`An address can't contain “${invalidCharacter}”.`);
-  if (!/^(\d+|0x[\da-f]*)$/.test(labels.at(-1) ?? '')) return labels.join('.');
+  if (!/^(\d+|0x[\da-f]*)$/.test(labels.at(-1) ?? '')) return normalizeHost(labels.join('.'));
 
   const isIpv4 = labels.length === 4 && labels.every((label) => /^\d{1,3}$/.test(label) && Number(label) <= 255);
   // A URL parser would read a leading zero as octal.

@@ -1,0 +1,3 @@
+export default function stopPreviewServer(): void {
+  globalThis.previewServer?.close();
+}
