@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCanControl, useConnection, useHome, useObservable, useServer } from '../../runtime/hooks';
 import { EmptyState, IconButton, ListRow, Screen, SearchField, SegmentedControl, SPACING } from '../../ui';
@@ -49,7 +49,8 @@ function DeviceBrowser(): ReactNode {
   const { devices, ...loadState } = useDevices();
   const [grouping, setGrouping] = useState<Grouping>('area');
   const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery).trim();
+  // Not deferred: FlashList changes its layout while it renders, and crashes when React interrupts that render.
+  const query = typedQuery.trim();
 
   const problems = useObservable(useMemo(() => createProblemTracker(entities, home), [entities, home]));
   const index = useMemo(() => indexDevices(devices ?? [], home.areas, normalizeText), [devices, home.areas]);
