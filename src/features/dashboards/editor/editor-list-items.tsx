@@ -102,7 +102,7 @@ export function CardItem({ row, drag, onPress, onShowMoves }: CardItemProps): Re
             label={`Move ${title}`}
             color={colors.secondaryText}
             onPress={() => {
-              if (!drag.isReleasing()) onShowMoves(title);
+              if (!drag.isDragging()) onShowMoves(title);
             }}
           />
         </View>

@@ -81,7 +81,6 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
       <ShareNotice dashboardId={dashboard.id} style={styles.notice} />
       {rows.length === 0 ? (
         <ScrollView contentContainerStyle={styles.emptyContent}>
-          {' '}
           <EmptyState
             icon="view-dashboard-edit-outline"
             satelliteIcons={['lightbulb', 'thermostat', 'lock', 'window-shutter']}

@@ -1,13 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
-import { useRuntime } from '../../../runtime/context';
 import type { CardLocation } from '../store/layout-edits';
 import type { Card } from '../store/records';
 import { type CardRow, type EditorRow, findAnchorIndex, getDropLocation } from './editor-rows';
-
-/** A pointer's release can end a drag and also press the handle. */
-const RELEASE_WINDOW_MS = 200;
 
 export interface CardDrag {
   /** The card being dragged, with the top of its row in the list's viewport when the drag started. */
@@ -15,8 +11,8 @@ export interface CardDrag {
   /** The row below which the card would land. */
   anchorKey: string | null;
   translationY: SharedValue<number>;
-  /** Whether a drag ended within `RELEASE_WINDOW_MS`. */
-  isReleasing(): boolean;
+  /** True until the frame after a drag, since the release that ends it can also press the handle. */
+  isDragging(): boolean;
   startDrag(row: CardRow): void;
   updateDrag(row: CardRow, translationY: number): void;
   endDrag(row: CardRow, translationY: number, isCancelled: boolean): void;
@@ -28,8 +24,7 @@ export function useCardDrag(
   rows: readonly EditorRow[],
   onDrop: (card: Card, location: CardLocation) => void,
 ): CardDrag {
-  const { scheduler } = useRuntime().platform;
-  const releaseTimeMs = useRef(0);
+  const isDraggingRef = useRef(false);
   const [active, setActive] = useState<CardDrag['active']>(null);
   const [anchorKey, setAnchorKey] = useState<string | null>(null);
   const translationY = useSharedValue(0);
@@ -46,11 +41,14 @@ export function useCardDrag(
     const list = listRef.current;
     const layout = findRowLayout(row);
     if (!list || !layout) return;
+    isDraggingRef.current = true;
     setActive({ card: row.card, top: layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset() });
   }
 
   function endDrag(row: CardRow, offsetY: number, isCancelled: boolean): void {
-    releaseTimeMs.current = scheduler.getTimeMs();
+    requestAnimationFrame(() => {
+      isDraggingRef.current = false;
+    });
     setActive(null);
     setAnchorKey(null);
     const anchorRow = isCancelled ? undefined : findAnchorRow(row, offsetY);
@@ -64,7 +62,7 @@ export function useCardDrag(
     translationY,
     startDrag,
     endDrag,
-    isReleasing: () => scheduler.getTimeMs() - releaseTimeMs.current < RELEASE_WINDOW_MS,
+    isDragging: () => isDraggingRef.current,
     updateDrag: (row, offsetY) => setAnchorKey(findAnchorRow(row, offsetY)?.key ?? null),
   };
 }
