@@ -107,7 +107,7 @@ test('a camera with the stream feature offers HLS', async () => {
 
   const result = await client.sendCommand({ type: 'camera/capabilities', entity_id: getEntityId(hub, 'camera') });
 
-  expect(result).toEqual({ frontend_stream_types: ['hls'] });
+  expect(result).toEqual({ frontend_stream_types: ['hls'], two_way_audio: false });
 });
 
 describe.each(['camera', 'image'] as const)('the picture of the domain %s', (domain) => {

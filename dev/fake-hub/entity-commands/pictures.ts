@@ -47,6 +47,7 @@ export function registerPictures(hub: Hub): void {
 
   hub.commands.add('camera/capabilities', { entity_id: z.string() }, ({ entity_id }) => ({
     frontend_stream_types: canStream(entity_id) ? ['hls'] : [],
+    two_way_audio: false,
   }));
   hub.commands.add(
     'camera/stream',

@@ -34,8 +34,9 @@ export const TEXT: DomainDefinition = {
   label: 'Text fields',
   icon: 'form-textbox',
   formatValue(entity, state) {
-    if (state === '') return 'Empty';
-    return getStringAttribute(entity, 'mode') === 'password' ? PASSWORD_MASK : state;
+    // The cache stores a password as an empty state.
+    if (getStringAttribute(entity, 'mode') === 'password') return PASSWORD_MASK;
+    return state === '' ? 'Empty' : state;
   },
   predictors: { set_value: createFieldPredictor('value') },
 };

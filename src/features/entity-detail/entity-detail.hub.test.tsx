@@ -1,3 +1,4 @@
+import '../../../test/support/setup-gestures';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { addCleanup } from '../../../test/support/cleanup';

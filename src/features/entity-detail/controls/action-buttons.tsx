@@ -11,7 +11,7 @@ export function ActionRow({ children }: { children: ReactNode }): ReactNode {
 
 export interface ServiceButtonProps {
   service: string;
-  icon: string;
+  icon?: string;
   data?: ServiceCall['data'];
   /** The service's own label by default. */
   label?: string;

@@ -6,6 +6,18 @@ import { addAlpha, IconCircle, Text, useTheme } from '../../../ui';
 import { useDetail } from '../detail-context';
 
 const AGE_INTERVAL_MS = 30_000;
+/** These keep the grey of the neutral tone. Other neutral states are values, such as a reading or a date. */
+const INACTIVE_STATES = [
+  'off',
+  'standby',
+  'idle',
+  'closed',
+  'docked',
+  'disarmed',
+  'not_home',
+  'unknown',
+  'unavailable',
+];
 const MAX_LARGE_TITLE_LENGTH = 11;
 
 /** The top of the screen: the state and the one large control. */
@@ -39,12 +51,13 @@ export function StateHeader({ title, caption }: { title?: string; caption?: stri
 /** The entity's icon in the colour of its state. `children` replace the icon. */
 export function StateBadge({ size = 160, children }: { size?: number; children?: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  const { icon, tone, isAvailable } = useDetail().presentation;
-  const isPlain = tone === 'neutral' && isAvailable;
-  const fill = isPlain ? colors.primaryContainer : colors.tones[tone].fill;
+  const { entity, presentation } = useDetail();
+  const { icon, tone } = presentation;
+  const isValue = tone === 'neutral' && !INACTIVE_STATES.includes(entity.state);
+  const fill = isValue ? colors.primaryContainer : colors.tones[tone].fill;
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor: addAlpha(fill, 0.35) }]}>
-      {children ?? <IconCircle name={icon} tone={isPlain ? 'primary' : tone} size={size * 0.74} />}
+      {children ?? <IconCircle name={icon} tone={isValue ? 'primary' : tone} size={size * 0.74} />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export interface Mode {
 
 /** A grid of exclusive modes. The selected one has the colour of the entity's state. */
 export function ModeButtons({ label, modes }: { label: string; modes: readonly Mode[] }): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isHighContrast } = useTheme();
   const { presentation, isDisabled } = useDetail();
   const selectedColors =
     presentation.tone === 'neutral'
@@ -38,12 +38,7 @@ export function ModeButtons({ label, modes }: { label: string; modes: readonly M
             style={[styles.mode, { backgroundColor: fill, minWidth: isThreeColumns ? '30%' : '22%' }, outline]}
           >
             <Icon name={mode.icon} color={text} />
-            <Text
-              variant="label"
-              color={text}
-              isCentered
-              style={mode.isSelected && outline.borderWidth ? styles.underline : null}
-            >
+            <Text variant="label" color={text} isCentered style={mode.isSelected && isHighContrast && styles.underline}>
               {mode.label}
             </Text>
           </Touchable>

@@ -37,7 +37,11 @@ export function useAdjustment(options: AdjustmentOptions): Adjustment {
   const { scheduler, device } = useRuntime().platform;
   const { isDisabled, onButtonCall } = useDetail();
   const [sender] = useState(() => new ValueSender(scheduler, createThrottle, options));
-  useEffect(() => sender.setOptions(options));
+  useEffect(() => {
+    sender.setOptions(options);
+    // After the unmount, a pending value is still sent, but nothing would report the end of a movement.
+    return () => sender.setOptions({ ...options, isMoving: false });
+  });
   useEffect(() => onButtonCall.subscribe(sender.releaseValue), [onButtonCall, sender]);
 
   const { label, range } = options;

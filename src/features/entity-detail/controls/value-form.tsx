@@ -59,7 +59,7 @@ export function ValueForm<T>({
         />
       </View>
       <Button
-        isLarge
+        style={styles.button}
         variant="tonal"
         label={buttonLabel}
         isBusy={isBusy}
@@ -74,4 +74,6 @@ export function ValueForm<T>({
 const styles = StyleSheet.create({
   form: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
   field: { flex: 1 },
+  // The field reserves this space for its floating label.
+  button: { marginTop: 7 },
 });

@@ -11,7 +11,7 @@ import { useDrag, useTrackTap } from './use-drag';
 
 export const LARGE_CONTROL_SHAPE = { width: 132, height: 300, borderRadius: 40 } as const;
 const HEIGHT = LARGE_CONTROL_SHAPE.height;
-/** The height up to which the fill leaves the icon uncovered. */
+/** Above this height, the icon is on the fill. */
 const ICON_CENTER_HEIGHT = 42;
 /** Below this height, the fill has no room for both the handle and the icon. */
 const MIN_HANDLE_HEIGHT = 76;
@@ -44,6 +44,9 @@ export function VerticalSlider({ adjustment, accent }: { adjustment: Adjustment;
           <Animated.View style={[styles.fill, { backgroundColor: accent }, fillStyle]}>
             <Animated.View style={[styles.handle, handleStyle]} />
           </Animated.View>
+          {fillHeight === 0 && (
+            <View style={[styles.handle, styles.restingHandle, { backgroundColor: colors.secondaryText }]} />
+          )}
           <View style={styles.icon}>
             <Icon name={icon} size={28} color={fillHeight > ICON_CENTER_HEIGHT ? ON_ACCENT_COLOR : colors.text} />
           </View>
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
   track: { ...LARGE_CONTROL_SHAPE, overflow: 'hidden' },
   fill: { height: HEIGHT, alignItems: 'center' },
   handle: { width: 48, height: 5, marginTop: 14, borderRadius: 3, backgroundColor: ON_ACCENT_COLOR },
+  restingHandle: { position: 'absolute', bottom: 10, alignSelf: 'center' },
   icon: { position: 'absolute', bottom: 28, alignSelf: 'center' },
 });

@@ -93,6 +93,8 @@ export function CameraControls(): ReactNode {
               onPress={toggleLive}
             />
           )}
+        </ActionRow>
+        <ActionRow>
           {/* A camera's state does not tell whether it is on. */}
           <ServiceButton service="turn_on" icon="video-outline" feature={CAMERA_FEATURES.onOff} />
           <ServiceButton service="turn_off" icon="video-off-outline" feature={CAMERA_FEATURES.onOff} />

@@ -50,12 +50,12 @@ function TiltCard(): ReactNode {
     send: (level) => sendValue('set_cover_tilt_position', { tilt_position: level }),
   });
   return (
-    <Card title="Tilt">
-      {hasFeature(entity, tiltPosition) && <HorizontalSlider adjustment={tilt} />}
+    <Card title={tilt.value === null ? 'Tilt' : `Tilt ${tilt.text}`}>
+      {hasFeature(entity, tiltPosition) && <HorizontalSlider adjustment={tilt} hasCaption={false} />}
       <ActionRow>
-        <ServiceButton service="open_cover_tilt" icon="arrow-top-right" feature={openTilt} />
-        <ServiceButton service="close_cover_tilt" icon="arrow-bottom-left" feature={closeTilt} />
-        <ServiceButton service="stop_cover_tilt" icon="stop" feature={stopTilt} />
+        <ServiceButton service="open_cover_tilt" feature={openTilt} />
+        <ServiceButton service="close_cover_tilt" feature={closeTilt} />
+        <ServiceButton service="stop_cover_tilt" feature={stopTilt} />
       </ActionRow>
     </Card>
   );
