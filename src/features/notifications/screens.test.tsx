@@ -1,0 +1,126 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  enableAlerts,
+  findInTray,
+  getAlerts,
+  getSettings,
+  LEAK_ALERT,
+  waitUntilListening,
+} from '../../../test/support/alerts';
+import { renderApp } from '../../../test/support/render-app';
+import { startFakeHub, startPhone } from '../../../test/support/test-phone';
+import { waitUntil } from '../../../test/support/wait-until';
+
+async function openApp(path: string) {
+  const hub = await startFakeHub();
+  const phone = await startPhone(hub);
+  await enableAlerts(phone);
+  await renderApp(phone, path);
+  const getEventData = () =>
+    hub.events.filter((event) => event.event_type === 'mobile_app_notification_action').map(({ data }) => data);
+  return { hub, phone, getEventData };
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a swipe deletes an alert, and Undo brings it back', async () => {
+  const { hub, phone } = await openApp('/inbox');
+  await hub.sendNotification(LEAK_ALERT);
+  await screen.findByText('Leak detected');
+
+  fireGestureHandler(getByGestureTestId(`swipe-${getAlerts(phone)[0]?.id}`), [
+    { translationX: 0 },
+    { translationX: -160 },
+  ]);
+  await screen.findByText('No notifications');
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Leak detected')).toBeOnTheScreen();
+});
+
+test('the tab counts unread alerts until the user leaves the inbox', async () => {
+  const { hub } = await openApp('/inbox');
+  await hub.sendNotification(LEAK_ALERT);
+  await screen.findByRole('tab', { name: 'Inbox, 1 unread' });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('tab', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
+test('an action that needs authentication is sent after a confirmation in the app', async () => {
+  const { hub, phone, getEventData } = await openApp('/inbox');
+  const actions = [{ action: 'UNLOCK', title: 'Unlock', authenticationRequired: true }];
+  await hub.sendNotification({ message: 'Door', data: { actions } });
+
+  await phone.platform.notifications.tray.pressAction(await findInTray(phone, 'Door'), 'Unlock');
+  await screen.findByText('Unlock?');
+  expect(getEventData()).toEqual([]);
+  await userEvent.press(screen.getAllByRole('button', { name: 'Unlock' }).at(-1)!);
+
+  await waitUntil(() => expect(getEventData()).toMatchObject([{ action: 'UNLOCK' }]));
+});
+
+test('a tap in the tray opens the clickAction in the browser', async () => {
+  const { hub, phone } = await openApp('/inbox');
+  await hub.sendNotification({ message: 'Motion', data: { clickAction: '/lovelace/cameras' } });
+
+  await phone.platform.notifications.tray.press(await findInTray(phone, 'Motion'));
+
+  await waitUntil(() => expect(phone.platform.device.openedUrls.get()).toEqual([`${hub.url}/lovelace/cameras`]));
+});
+
+test("the inbox lists the hub's persistent notifications, and unsubscribes in the background", async () => {
+  const { hub, phone } = await openApp('/inbox');
+  const service_data = { title: 'New devices', message: 'See [them](/config).' };
+  await phone.connection.sendCommand({
+    type: 'call_service',
+    domain: 'persistent_notification',
+    service: 'create',
+    service_data,
+  });
+  expect(await screen.findByText('See them.')).toBeOnTheScreen();
+  const subscription = hub.commands.findLast(({ type }) => type === 'persistent_notification/subscribe')?.id;
+
+  phone.platform.isForeground.set(false);
+
+  await waitUntil(() =>
+    expect(hub.commands).toContainEqual(expect.objectContaining({ type: 'unsubscribe_events', subscription })),
+  );
+});
+
+test('the settings fix the battery optimisation', async () => {
+  await openApp('/alerts');
+  await screen.findByText('Delivery needs attention');
+
+  await pressButton('Allow');
+
+  expect(await screen.findByText('Delivery is healthy')).toBeOnTheScreen();
+});
+
+test('the settings ask before they create the queue', async () => {
+  const { phone } = await openApp('/alerts');
+
+  await userEvent.press(await screen.findByRole('switch', { name: /^Keep alerts while offline/ }));
+  await screen.findByText('Keep alerts while this phone is offline?');
+  expect(getSettings(phone).keepsAlerts).toBeNull();
+  await pressButton('Keep alerts');
+
+  await waitUntilListening(phone, { hasQueue: true });
+});
+
+test('a revoked permission switches alerts off and links to the system settings', async () => {
+  const { phone } = await openApp('/alerts');
+  await screen.findByText('Listening for alerts');
+
+  phone.platform.isForeground.set(false);
+  phone.platform.permissions.setGranted('notifications', false);
+  phone.platform.isForeground.set(true);
+  await pressButton('Open settings');
+
+  expect(screen.getByRole('switch', { name: /^Alerts/ })).not.toBeChecked();
+  expect(phone.platform.permissions.settingsOpenCount).toBe(1);
+});
