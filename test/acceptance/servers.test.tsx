@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_NETWORKS } from '../../dev/fake-platform/core';
+import { parseRegistrationConfig } from '../../src/hub/registration-config';
 import { advertiseHub, fillField, finishRegistration, pressButton, submitLogin } from '../support/onboarding';
 import { renderApp } from '../support/render-app';
 import { startTestHub, type TestHub } from '../support/test-hub';
@@ -24,6 +25,12 @@ async function listPhoneNames(hub: TestHub): Promise<string[]> {
     type: 'config/device_registry/list',
   });
   return devices.filter(({ identifiers }) => identifiers[0]?.[0] === 'mobile_app').map(({ name }) => name);
+}
+
+/** The real hub also lists the device tracker that every registration has, under the `deviceId`. */
+async function listSensorIds({ connection }: TestPhone): Promise<string[]> {
+  const { sensorIds } = parseRegistrationConfig(await connection.webhook.send({ type: 'get_config' }));
+  return sensorIds.filter((sensorId) => sensorId !== connection.access.getServer().deviceId);
 }
 
 async function getRefreshToken(phone: TestPhone): Promise<string> {
@@ -57,7 +64,7 @@ describe.each(['admin', 'member'] as const)('as %s', (role) => {
     await hub.callService('light', 'turn_on', { entity_id: hub.entityIds.light });
     await screen.findByRole('button', { name: new RegExp(`^${await getLightName(hub)}, On`) });
     expect(await listPhoneNames(hub)).toEqual(['Pixel 9']);
-    expect(await phone.connection.webhook.send({ type: 'get_config' })).toHaveProperty('entities', {});
+    expect(await listSensorIds(phone)).toEqual([]);
     expect(phone.platform.permissions.promptedNames).toEqual(['localNetwork']);
     expect(await hub.getFailedLoginCount()).toBe(0);
   });
@@ -152,5 +159,34 @@ test('Acceptance 4: on mobile data the banner reads Remote and controls keep wor
   await screen.findByRole('button', { name: 'Remote' });
   await pressButton(`${await getLightName(hub)}, Off`);
   await waitUntil(async () => expect((await hub.getState(hub.entityIds.light)).state).toBe('on'));
+  expect(await hub.getFailedLoginCount()).toBe(0);
+});
+
+test("a member's deletion marks the phone's sensors unavailable", async () => {
+  const hub = await startTestHub();
+  const phone = await startPhone(hub, 'member');
+  for (const type of ['sensor', 'binary_sensor']) {
+    const data = { type, unique_id: `test_${type}`, name: 'Test', state: 1 };
+    await phone.connection.webhook.send({ type: 'register_sensor', data });
+  }
+
+  await phone.runtime.servers.deleteServer(phone.serverId);
+
+  expect((await hub.getState('sensor.pixel_9_test')).state).toBe('unavailable');
+  expect((await hub.getState('binary_sensor.pixel_9_test')).state).toBe('unavailable');
+});
+
+test('another user who signs in replaces the registration', async () => {
+  const hub = await startTestHub();
+  const phone = await startPhone(hub, 'admin');
+  await phone.runtime.servers.signOut(phone.serverId);
+  await renderApp(phone);
+
+  await pressButton('Sign in');
+  await submitLogin(hub.credentials.member);
+
+  await screen.findByRole('button', { name: 'Local' });
+  expect(phone.connection.access.getServer().userIsAdmin).toBe(false);
+  expect(await listPhoneNames(hub)).toEqual(['Pixel 9']);
   expect(await hub.getFailedLoginCount()).toBe(0);
 });

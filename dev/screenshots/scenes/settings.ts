@@ -16,6 +16,12 @@ export const scenes: Scene[] = [
       await navigate('/connection-log');
       await page.getByText('Since the app started').waitFor();
       await capture('settings-connection-log');
+      await navigate('/settings');
+      await page
+        .getByRole('button', { name: /^Lock again/ })
+        .last()
+        .click();
+      await capture('settings-lock-delay');
       await page.evaluate(() => {
         window.preview.platform.settings.authenticationResult.set('cancelled');
         window.preview.platform.isForeground.set(false);

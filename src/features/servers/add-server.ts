@@ -1,7 +1,15 @@
 import type { Server } from '../../connection/server';
+import { REFRESH_MARGIN_MS } from '../../connection/token-manager';
+import { refreshTokens, type Tokens } from '../../hub/tokens';
 import type { Core } from '../../runtime/core';
 import { createRegistration, toHttpsOrigin } from './registration';
 import { fetchAccount, type SignIn } from './sign-in';
+
+/** The user can stay on the registration screen for longer than an access token lasts. */
+async function getFreshTokens({ platform }: Core, { address, clientId, tokens }: SignIn): Promise<Tokens> {
+  const isFresh = tokens.tokenExpiry - platform.scheduler.getTimeMs() > REFRESH_MARGIN_MS;
+  return isFresh ? tokens : refreshTokens(platform, address, { refreshToken: tokens.refreshToken, clientId });
+}
 
 /** Registers this phone with the hub, then saves and selects the server. */
 export async function addServer(
@@ -11,8 +19,9 @@ export async function addServer(
   deviceId = core.platform.crypto.createUuid(),
 ): Promise<Server> {
   const { platform, credentials, serverRecords, preferences, records } = core;
-  const { address, urlKind, clientId, tokens } = signIn;
-  const { config, user, hubVersion } = await fetchAccount(core, signIn);
+  const { address, urlKind, clientId } = signIn;
+  const tokens = await getFreshTokens(core, signIn);
+  const { config, user, hubVersion } = await fetchAccount(core, { ...signIn, tokens });
   const { webhook, fields } = await createRegistration(core, address, tokens.accessToken, { deviceId, deviceName });
   const server: Server = {
     ...user,

@@ -27,7 +27,7 @@ export function RegistrationBanner({ style }: { style?: StyleProp<ViewStyle> }):
         kind="warning"
         icon="cellphone-remove"
         title="This device was removed from your hub"
-        message={isRenewing ? 'Registering…' : "Alerts, sensors and widgets won't work until you register it again."}
+        message={isRenewing ? 'Registering…' : 'Alerts, sensors and widgets have stopped.'}
         action={isRenewing ? undefined : { label: 'Register again', onPress: () => void renewRegistration(server.id) }}
       />
     </View>

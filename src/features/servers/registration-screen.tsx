@@ -26,15 +26,17 @@ interface StepScreenProps {
 
 function StepScreen({ step, footer, children }: StepScreenProps): ReactNode {
   const { colors, outline } = useTheme();
-  const stepIndex = STEP_NAMES.indexOf(step);
+  const { isTv } = useRuntime().platform.device.info;
+  const stepNames = STEP_NAMES.filter((name) => !isTv || name !== 'Sharing');
+  const stepIndex = stepNames.findIndex((name) => name === step);
   return (
     <Screen
       title="Set up this device"
-      subtitle={`Step ${stepIndex + 1} of ${STEP_NAMES.length} · ${step}`}
+      subtitle={`Step ${stepIndex + 1} of ${stepNames.length} · ${step}`}
       footer={footer}
     >
       <View aria-hidden style={styles.progress}>
-        {STEP_NAMES.map((name, index) => (
+        {stepNames.map((name, index) => (
           <View
             key={name}
             style={[styles.segment, outline, { backgroundColor: index <= stepIndex ? colors.primary : colors.raised }]}

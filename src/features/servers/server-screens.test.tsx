@@ -21,11 +21,12 @@ async function connectTo(text: string): Promise<void> {
 
 async function openRegistration() {
   const hub = await startFakeHub();
-  await renderApp(new TestPhone(), '/servers/add');
+  const phone = new TestPhone();
+  await renderApp(phone, '/servers/add');
   await connectTo(hub.url);
   await submitLogin(ADMIN_LOGIN);
   await screen.findByLabelText('Device name');
-  return hub;
+  return { hub, phone };
 }
 
 async function openServerSettings() {
@@ -117,7 +118,7 @@ describe('adding a server', () => {
   });
 
   test('an empty device name is refused', async () => {
-    const hub = await openRegistration();
+    const { hub } = await openRegistration();
 
     await fillField('Device name', ' ');
     await pressButton('Register');
@@ -126,8 +127,18 @@ describe('adding a server', () => {
     expect(hub.registrations).toEqual([]);
   });
 
+  test('registering after the access token expired causes no failed login', async () => {
+    const { hub, phone } = await openRegistration();
+    hub.expireAccessTokens();
+    phone.platform.scheduler.advance(31 * 60_000);
+
+    await finishRegistration();
+
+    expect([hub.registrations.length, hub.failedLoginCount]).toEqual([1, 0]);
+  });
+
   test('stopping before the registration revokes the token', async () => {
-    const hub = await openRegistration();
+    const { hub } = await openRegistration();
 
     await pressButton('Back');
     await pressButton('Stop');

@@ -74,7 +74,7 @@ export function ServerSettingsForm({
           control={control}
           name="deviceName"
           label="Device name"
-          hint="Renaming can affect automations that send alerts here."
+          hint="Automations send alerts to this name."
         />
       </Section>
       <Section title="Addresses" isPadded>
