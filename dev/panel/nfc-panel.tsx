@@ -57,7 +57,7 @@ export function NfcPanel({ platform: { nfc, crypto, isForeground }, runtime, nav
       </PanelGroup>
       <PanelGroup title="Scan a saved tag">
         {savedTags.flatMap(({ id, label }) => [
-          <Chip key={id} label={label} icon="nfc-tap" onPress={() => void nfc.scan(id).then(openRoute)} />,
+          <Chip key={id} label={label} icon="cellphone-nfc" onPress={() => void nfc.scan(id).then(openRoute)} />,
           <Chip
             key={`${id}-link`}
             label={`${label} as a link`}

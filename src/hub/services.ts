@@ -24,7 +24,7 @@ const entityFilterSchema = z.object({ supported_features: featuresSchema });
 const serviceSchema = z.object({
   name: textSchema,
   fields: z.optional(z.record(z.string(), z.unknown())),
-  target: z.object({ entity: z.optional(z.array(entityFilterSchema)) }),
+  target: z.nullish(z.object({ entity: z.optional(z.array(entityFilterSchema)) })),
   response: z.optional(z.object({ optional: z.boolean() })),
 });
 
@@ -38,6 +38,7 @@ export interface ServiceDescription {
   domain: string;
   service: string;
   name: string | undefined;
+  hasTarget: boolean;
   /** The service applies to an entity that matches one of these, or to any when there is none. */
   entityFilters: z.infer<typeof entityFilterSchema>[];
   fields: FieldDescription[];
@@ -48,7 +49,7 @@ function parseFields(
   fields: Record<string, unknown>,
   translate: (path: string) => string | undefined,
 ): FieldDescription[] {
-  return Object.entries(fields).flatMap(([key, value]) => {
+  return Object.entries(fields).flatMap(([key, value]): FieldDescription | FieldDescription[] => {
     if (isObject(value) && isObject(value.fields)) {
       return parseFields(value.fields, translate).map((field) => ({ ...field, advanced: value.collapsed === true }));
     }
@@ -59,7 +60,7 @@ function parseFields(
   });
 }
 
-/** Keeps the services of `domain` that take a target and do not exist only to return data. */
+/** Keeps the services of `domain` that do not exist only to return data. */
 export function parseServices(result: unknown, domain: string, translations: Translations): ServiceDescription[] {
   const services = isObject(result) && isObject(result[domain]) ? result[domain] : {};
   return Object.entries(services).flatMap(([service, value]) => {
@@ -71,7 +72,8 @@ export function parseServices(result: unknown, domain: string, translations: Tra
       domain,
       service,
       name: translate('name') ?? description.name,
-      entityFilters: description.target.entity ?? [],
+      entityFilters: description.target?.entity ?? [],
+      hasTarget: description.target !== undefined,
       fields: parseFields(description.fields ?? {}, translate),
     };
   });

@@ -51,7 +51,7 @@ async function chooseDevice(page: Page, name: string): Promise<void> {
     .fill(name);
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(name, 'i') })
+    .getByRole('button', { name: new RegExp(`^${name},`, 'i') })
     .first()
     .click();
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { type Binding, MAX_LABEL_LENGTH } from '../../actions/binding';
 import { type EntityState, getDefaultAction } from '../../entities';
 import { useConnection, useEntity, useHome } from '../../runtime/hooks';
@@ -73,7 +73,7 @@ export function BindingForm(props: BindingFormProps): ReactNode {
     resolver: (values, context, options) =>
       zodResolver(createFormSchema(getFields(values), saved))(values, context, options),
   });
-  const values = form.watch();
+  const values = useWatch({ control: form.control, compute: (formValues: FormValues) => formValues });
   const createDraft = (formValues: FormValues): BindingDraft => ({
     serverId,
     entityId,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Binding } from '../../actions/binding';
-import { describeServiceCall, type EntityState } from '../../entities';
+import { describeServiceCall, type EntityState, getDefaultAction } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { ServerScopeContext, useEntity, useHome, useObservable, useServer } from '../../runtime/hooks';
 import { ListRow, type ListRowProps, useOverlays } from '../../ui';
@@ -13,10 +13,11 @@ export interface BindingRowProps extends Pick<ListRowProps, 'onPress' | 'trailin
   warning?: string;
 }
 
-/** What a binding does, in the user's words: "Unlock Front door". */
+/** What a binding would do now, in the user's words: "Unlock Front door". */
 export function describeBinding({ call }: Pick<BindingDraft, 'call'>, entity: EntityState | undefined): string {
   if (!entity) return 'No longer on your hub';
-  return call ? describeServiceCall(call, entity.friendlyName) : entity.friendlyName;
+  const currentCall = call ?? getDefaultAction(entity);
+  return currentCall ? describeServiceCall(currentCall, entity.friendlyName) : entity.friendlyName;
 }
 
 function ScopedBindingRow({ binding, warning, ...rowProps }: BindingRowProps): ReactNode {
@@ -24,12 +25,8 @@ function ScopedBindingRow({ binding, warning, ...rowProps }: BindingRowProps): R
   const server = useServer();
   const hasSeveralServers = useObservable(useRuntime().serverRecords).length > 1;
   const { icon, tone, stateText } = presentBinding(binding, entity, useHome(), { isStale: false, updatedAtMs: null });
-  const description = describeBinding(binding, entity);
-  const details = [
-    description !== binding.label && description,
-    entity && stateText,
-    hasSeveralServers && server?.name,
-  ];
+  const description = entity && binding.kind === 'sensorWidget' ? stateText : describeBinding(binding, entity);
+  const details = [description, hasSeveralServers && server?.name];
   return (
     <ListRow
       {...rowProps}

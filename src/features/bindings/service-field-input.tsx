@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useEntity } from '../../runtime/hooks';
-import { Icon, MIN_TARGET_SIZE, RADIUS, TextField, Touchable, useTheme } from '../../ui';
+import { Button, Icon, MIN_TARGET_SIZE, RADIUS, TextField, Touchable, useTheme } from '../../ui';
 import { useEntityPicker } from '../entity-browser';
 import type { FieldInput } from './field-values';
 import type { FormValues } from './form-values';
@@ -76,7 +76,12 @@ function EntityInput({ label, text, error, onChange }: InputProps): ReactNode {
   const pickEntity = useEntityPicker();
   const name = useEntity(text)?.friendlyName ?? text;
   const chooseEntity = async (): Promise<void> => onChange((await pickEntity({ title: label })) ?? text);
-  return <SelectField label={label} valueText={name || 'Not set'} error={error} onPress={() => void chooseEntity()} />;
+  return (
+    <View>
+      <SelectField label={label} valueText={name || 'Not set'} error={error} onPress={() => void chooseEntity()} />
+      {text !== '' && <Button variant="text" label={`Clear ${label}`} onPress={() => onChange('')} />}
+    </View>
+  );
 }
 
 export function ServiceFieldInput({

@@ -122,8 +122,8 @@ function createField(entity: EntityState, field: FieldDescription): ServiceField
 
 /** The services that `entity` supports, with the fields that apply to it. A code is asked for at each use instead. */
 export function listServiceOptions(entity: EntityState, descriptions: ServiceDescription[]): ServiceOption[] {
-  const isSupported = ({ domain, service, entityFilters }: ServiceDescription): boolean =>
-    (domain === entity.domain || GROUP_SERVICES.includes(service)) &&
+  const isSupported = ({ domain, service, hasTarget, entityFilters }: ServiceDescription): boolean =>
+    (domain === entity.domain ? hasTarget : GROUP_SERVICES.includes(service)) &&
     (entityFilters.length === 0 || entityFilters.some((filter) => supportsFeatures(entity, filter.supported_features)));
 
   return descriptions.filter(isSupported).map(({ domain, service, name, fields }) => ({

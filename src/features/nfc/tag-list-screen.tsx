@@ -37,7 +37,7 @@ function TagRow({ tag }: { tag: Binding }): ReactNode {
     showMenu(tag.label, [
       { title: 'Rename', icon: 'pencil-outline', onPress: () => void renameTag() },
       { title: 'Change action', icon: 'gesture-tap', onPress: openEditor },
-      { title: 'Write to another tag', icon: 'nfc-tap', onPress: () => void writeTag(tag.id) },
+      { title: 'Write to another tag', icon: 'cellphone-nfc', onPress: () => void writeTag(tag.id) },
       {
         title: 'Delete',
         icon: 'delete-outline',
@@ -71,7 +71,7 @@ function TagList(): ReactNode {
       footer={
         <Button
           isLarge
-          icon="nfc-tap"
+          icon="cellphone-nfc"
           label="Write tag"
           isDisabled={!hasNfc}
           onPress={() => router.push('/tags/new')}

@@ -21,7 +21,7 @@ function TagPreview({ item, draft }: { item: BindingItem; draft: BindingDraft })
           icon="nfc-variant"
           tone="primary"
           title={item.label}
-          subtitle={entity ? `${describeBinding(draft, entity)} · ${item.stateText}` : item.stateText}
+          subtitle={entity ? describeBinding(draft, entity) : item.stateText}
           trailing={entity && <IconCircle name={item.icon} tone={item.tone} />}
         />
       </Surface>
@@ -44,7 +44,7 @@ export function NewTagScreen(): ReactNode {
   const [id] = useState(() => scannedId ?? platform.crypto.createUuid());
 
   const submitAction: SubmitAction = {
-    ...(scannedId ? { label: 'Save' } : { label: 'Write tag', icon: 'nfc-tap' }),
+    ...(scannedId ? { label: 'Save' } : { label: 'Write tag', icon: 'cellphone-nfc' }),
     async onSubmit(draft) {
       if (!scannedId && !(await writeTag(id))) return false;
       nfc.create(id, draft);

@@ -39,7 +39,7 @@ function WriteAttempt({ tagId, onWritten, onRetry }: AttemptProps): ReactNode {
         {failure ? (
           <IconCircle name="nfc-variant-off" tone="alert" size={96} />
         ) : (
-          <Illustration icon="nfc-tap" size={160} />
+          <Illustration icon="cellphone-nfc" size={160} />
         )}
         <Text variant="section" isCentered style={styles.title}>
           {title}
