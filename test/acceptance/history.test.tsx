@@ -1,5 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { FAKE_USERS } from '../../dev/fake-hub';
 import { setPastStates } from '../real-hub/past-states';
+import { addCleanup } from '../support/cleanup';
+import { HubClient } from '../support/hub-client';
 import {
   createUniqueEntityId,
   DAY_MS,
@@ -116,9 +119,20 @@ describe('on the fake hub', () => {
   });
 
   test('the average is compared with the previous period', async () => {
-    await renderApp(await startPhone(await startFakeHub()), PATH);
+    const hub = await startFakeHub();
+    const admin = new HubClient(hub.url, FAKE_USERS.admin);
+    addCleanup(() => admin.close());
+    const entityId = createUniqueEntityId('sensor');
+    const states = [
+      { state: '16', timeMs: Date.now() - 47.5 * HOUR_MS },
+      { state: '20', timeMs: Date.now() - 30 * HOUR_MS },
+      { state: '21', timeMs: Date.now() - HOUR_MS },
+    ];
+    await setPastStates(admin, entityId, states, TEMPERATURE_ATTRIBUTES);
 
-    expect(await screen.findByText(/the average of the previous 24 hours \(\d+\.\d °C/)).toBeOnTheScreen();
+    await renderApp(await startPhone(hub), `/entity/${entityId}`);
+
+    expect(await screen.findByText('2.5 °C above the previous 24 hours')).toBeOnTheScreen();
   });
 
   test('a hub without the history integration gets an explanation', async () => {

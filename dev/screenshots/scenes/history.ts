@@ -31,12 +31,12 @@ export const scenes: Scene[] = [
       await capture('history-statistics');
 
       await navigate('/entity/sensor.house_energy');
-      await page.getByRole('radio', { name: '30 d' }).click();
+      await page.getByRole('radio', { name: '30 d', checked: false }).click();
       await showHistory(page, /Change per hour/);
       await capture('history-total');
 
       await navigate('/entity/climate.living_room');
-      await page.getByRole('radio', { name: '30 d' }).click();
+      await page.getByRole('radio', { name: '30 d', checked: false }).click();
       await showHistory(page, /Data starts/);
       await capture('history-climate');
 

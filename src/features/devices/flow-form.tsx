@@ -41,9 +41,6 @@ export function FlowForm({ step, fields, translate, isBusy, onSubmit }: FlowForm
   const sections = [...new Set(fields.map(({ section }) => section))];
   return (
     <>
-      {generalErrorNames.map((name) => (
-        <Notice key={name} kind="error" icon="alert-circle-outline" title={getHubError(name)} />
-      ))}
       {sections.map((section) => (
         <Section
           key={section ?? ''}
@@ -67,6 +64,10 @@ export function FlowForm({ step, fields, translate, isBusy, onSubmit }: FlowForm
               ))}
           </View>
         </Section>
+      ))}
+      {/* Beside the button, which is where a long form is scrolled to when the hub answers. */}
+      {generalErrorNames.map((name) => (
+        <Notice key={name} kind="error" icon="alert-circle-outline" title={getHubError(name)} />
       ))}
       <Button
         isLarge

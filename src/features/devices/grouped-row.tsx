@@ -30,8 +30,8 @@ export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): Reac
       style={[
         { backgroundColor: colors.card },
         outline,
-        isFirst ? styles.first : styles.openTop,
-        isLast ? styles.last : styles.openBottom,
+        isFirst ? styles.first : { borderTopWidth: 0 },
+        isLast ? styles.last : { borderBottomWidth: 0 },
       ]}
     >
       {children}
@@ -50,6 +50,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingTop: 6 },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, paddingBottom: 6 },
-  openTop: { borderTopWidth: 0 },
-  openBottom: { borderBottomWidth: 0 },
 });

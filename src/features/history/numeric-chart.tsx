@@ -17,6 +17,8 @@ const PLOT_HEIGHT = 148;
 /** Keeps the marker and the outer value labels inside the plot. */
 const PLOT_INSET = 8;
 const STOP_COUNT = 48;
+/** The most digits that `formatNumber` shows without a precision. */
+const DEFAULT_PRECISION = 2;
 const COMPARISON_STALE_TIME_MS = 15 * 60_000;
 
 function appendUnit(text: string, unit: string | null): string {
@@ -39,22 +41,23 @@ interface ComparisonProps {
   average: number;
   previousAverage: number;
   period: Period;
+  precision: number;
   formatValue(value: number): string;
 }
 
-function Comparison({ average, previousAverage, period, formatValue }: ComparisonProps): ReactNode {
+function Comparison({ average, previousAverage, period, precision, formatValue }: ComparisonProps): ReactNode {
   const { colors } = useTheme();
-  const difference = formatValue(Math.abs(average - previousAverage));
-  const isSame = difference === formatValue(0);
-  const isHigher = average > previousAverage;
-  const relation = isSame ? 'The same as' : `${difference} ${isHigher ? 'above' : 'below'}`;
-  const icon = isSame ? 'trending-neutral' : `trending-${isHigher ? 'up' : 'down'}`;
+  // The difference is that of the two averages as they are shown.
+  const difference = Number(average.toFixed(precision)) - Number(previousAverage.toFixed(precision));
+  const direction = difference > 0 ? { word: 'above', icon: 'trending-up' } : { word: 'below', icon: 'trending-down' };
+  const relation = difference === 0 ? 'The same as' : `${formatValue(Math.abs(difference))} ${direction.word}`;
   return (
-    <View style={styles.comparison}>
-      <Icon name={icon} size={18} color={colors.secondaryText} />
-      <Text variant="state" isSecondary style={styles.comparisonText}>
-        {`${relation} the average of the previous ${period.name} (${formatValue(previousAverage)}, dashed)`}
-      </Text>
+    <View accessible style={styles.comparison}>
+      <Icon name={difference === 0 ? 'trending-neutral' : direction.icon} size={20} color={colors.primary} />
+      <View style={styles.comparisonText}>
+        <Text variant="label">{`${relation} the previous ${period.name}`}</Text>
+        <Text variant="state" isSecondary>{`The average then was ${formatValue(previousAverage)} (dashed line).`}</Text>
+      </View>
     </View>
   );
 }
@@ -140,13 +143,19 @@ export function NumericChart({ entityId, source, history, period }: NumericChart
         </View>
       </View>
       {previousAverage !== null && (
-        <Comparison average={average} previousAverage={previousAverage} period={period} formatValue={formatValue} />
+        <Comparison
+          average={average}
+          previousAverage={previousAverage}
+          period={period}
+          precision={precision ?? DEFAULT_PRECISION}
+          formatValue={formatValue}
+        />
       )}
       {basis !== 'states' && (
         <Text variant="state" isSecondary>
           {basis === 'hourlyMeans'
             ? "From your hub's hourly statistics. It doesn't keep every reading this long."
-            : `Change per hour, from your hub's hourly statistics. ${formatValue(sum)} in total.`}
+            : `Change per hour, from your hub's hourly statistics. Total: ${formatValue(sum)}.`}
         </Text>
       )}
     </>
