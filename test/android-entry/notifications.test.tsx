@@ -3,7 +3,7 @@ import { LEAK_ALERT } from '../support/alerts';
 import { startTestHub, type TestHub } from '../support/test-hub';
 import { waitUntil } from '../support/wait-until';
 import { companionPush, sendBackgroundEvent, sendForegroundEvent, systemTray } from './mocks/notify-kit';
-import { setAppState } from './mocks/react-native';
+import { androidSystem, setAppState } from './mocks/react-native';
 import { addTestServer, startAndroidEntry } from './start-android-entry';
 
 const ACTION_PRESS = 2;
@@ -12,6 +12,7 @@ const GROUP_ALERT_SUMMARY = 1;
 /** Turns alerts on, then starts a process without an Activity, as the push service does at boot. */
 async function startAtBoot() {
   const hub = await startTestHub();
+  androidSystem.grantedPermissions.add('android.permission.ACCESS_LOCAL_NETWORK');
   setAppState('active');
   const firstRuntime = startAndroidEntry();
   const serverId = await addTestServer(firstRuntime, hub);

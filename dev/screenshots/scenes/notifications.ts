@@ -1,23 +1,24 @@
 import { SAMPLE_ALERTS } from '../../panel/sample-alerts';
 import type { Scene, SceneContext } from '../scene';
 
-async function turnAlertsOn({ page, navigate }: SceneContext): Promise<void> {
+async function openInboxWithAlertsOn({ page, navigate }: SceneContext): Promise<void> {
   await navigate('/alerts');
   await page.getByRole('switch', { name: /^Alerts/ }).click();
   await page.getByText('Listening for alerts').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Inbox' }).click();
 }
 
 export const scenes: Scene[] = [
   {
     name: 'notifications-inbox',
     async run(context) {
-      const { page, hub, navigate, capture } = context;
-      await navigate('/inbox');
+      const { page, hub, capture } = context;
+      await page.getByRole('tab', { name: 'Inbox' }).click();
       await page.getByText('No notifications').waitFor();
       await capture('notifications-inbox-empty');
 
-      await turnAlertsOn(context);
-      await navigate('/inbox');
+      await openInboxWithAlertsOn(context);
       for (const name of ['Doorbell', 'Laundry', 'Garage', 'Leak'] as const)
         await hub.sendNotification(SAMPLE_ALERTS[name]);
       await page.getByText('Leak detected').waitFor();
@@ -48,9 +49,8 @@ export const scenes: Scene[] = [
   {
     name: 'notifications-long-content',
     async run(context) {
-      const { page, hub, navigate, capture } = context;
-      await turnAlertsOn(context);
-      await navigate('/inbox');
+      const { page, hub, capture } = context;
+      await openInboxWithAlertsOn(context);
       await hub.sendNotification(SAMPLE_ALERTS['Unsupported command']);
       await hub.sendNotification({
         title: 'The dehumidifier in the basement utility room has a full water tank',
@@ -70,6 +70,26 @@ export const scenes: Scene[] = [
       );
       await page.getByText('New devices found').waitFor();
       await capture('notifications-inbox-long-content');
+    },
+  },
+  {
+    name: 'notifications-step',
+    user: 'nobody',
+    async run({ page, capture }) {
+      const pressButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
+      await pressButton('Add server');
+      await pressButton(/^Home, http/);
+      await page.getByLabel('Username').fill('admin');
+      await page.getByLabel('Password').fill('admin');
+      for (const name of ['Log in', 'Register', 'Continue']) await pressButton(name);
+      await page.getByRole('radio', { name: /^Yes/ }).waitFor();
+      await capture('notifications-step');
+
+      await page.evaluate(() => window.preview.platform.permissions.deniesPrompts.set(true));
+      await page.getByRole('radio', { name: /^Yes/ }).click();
+      await pressButton('Turn on alerts');
+      await page.getByText("Notifications aren't allowed").waitFor();
+      await capture('notifications-step-denied');
     },
   },
   {

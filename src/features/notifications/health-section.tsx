@@ -4,7 +4,7 @@ import { isOnline } from '../../connection/connection-status';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useConnectionStatus, useObservable, useServer } from '../../runtime/hooks';
 import { type Action, Button, ListRow, Notice, Section, useOverlays } from '../../ui';
-import { type AlertSettings, isRegistrationCurrent } from './alert-settings';
+import { type AlertSettings, getQueueState, isRegistrationCurrent } from './alert-settings';
 import { useAlertController } from './hooks';
 
 interface HealthCheck {
@@ -99,7 +99,9 @@ function TestAlertButton({ isDisabled }: { isDisabled: boolean }): ReactNode {
         isBusy={result === 'sending'}
         onPress={sendTestAlert}
       />
-      {result === 'arrived' && <Notice kind="success" icon="check-circle-outline" title="The test alert arrived" />}
+      {result === 'arrived' && !isDisabled && (
+        <Notice kind="success" icon="check-circle-outline" title="The test alert arrived" />
+      )}
       {result && typeof result === 'object' && (
         <Notice
           kind="error"
@@ -116,7 +118,8 @@ function TestAlertButton({ isDisabled }: { isDisabled: boolean }): ReactNode {
 export function HealthSection({ settings }: { settings: AlertSettings }): ReactNode {
   const channelCheck = useChannelCheck(settings);
   const checks = [channelCheck, ...useDeviceChecks()];
-  const isFailing = checks.some(({ state }) => state === 'failing');
+  const isQueueBroken = ['automationOff', 'automationMissing'].includes(getQueueState(settings));
+  const isFailing = isQueueBroken || checks.some(({ state }) => state === 'failing');
   const summary = channelCheck.state === 'waiting' ? 'Checking delivery' : 'Delivery is healthy';
   return (
     <>

@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+// Must precede gesture handler, whose native module it mocks.
+import { renderApp } from '../../../test/support/render-app';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   enableAlerts,
@@ -8,8 +10,8 @@ import {
   LEAK_ALERT,
   waitUntilListening,
 } from '../../../test/support/alerts';
-import { renderApp } from '../../../test/support/render-app';
-import { startFakeHub, startPhone } from '../../../test/support/test-phone';
+import { startFakeHub, startPhone, TestPhone } from '../../../test/support/test-phone';
+import { advertiseHub, pressButton, submitLogin } from '../../../test/support/onboarding';
 import { waitUntil } from '../../../test/support/wait-until';
 
 async function openApp(path: string) {
@@ -22,9 +24,40 @@ async function openApp(path: string) {
   return { hub, phone, getEventData };
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+async function openAlertsStep() {
+  const hub = await startFakeHub();
+  const phone = new TestPhone();
+  advertiseHub(phone, hub.url);
+  await renderApp(phone);
+  await pressButton('Add server');
+  await pressButton(/^Test hub/);
+  await submitLogin({ username: 'admin', password: 'admin' });
+  await pressButton('Register');
+  await pressButton('Continue');
+  await screen.findByText('Keep alerts while this phone is offline?');
+  return { hub, phone };
 }
+
+test("registration's Alerts step preselects no answer and asks for nothing yet", async () => {
+  const { phone } = await openAlertsStep();
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Turn on alerts' })).toBeDisabled();
+  expect(phone.platform.permissions.promptedNames).not.toContain('notifications');
+});
+
+test("registration's Alerts step gets the permission and the exemption, and starts service and queue", async () => {
+  const { phone } = await openAlertsStep();
+
+  await userEvent.press(screen.getByRole('radio', { name: /^Yes, keep them/ }));
+  await pressButton('Turn on alerts');
+
+  await screen.findByRole('tab', { name: 'Home' });
+  await waitUntilListening(phone, { hasQueue: true });
+  const { pushService } = phone.platform.notifications;
+  expect(phone.platform.permissions.promptedNames).toContain('notifications');
+  expect([pushService.isBatteryExempt(), pushService.isRunning.get()]).toEqual([true, true]);
+});
 
 test('a swipe deletes an alert, and Undo brings it back', async () => {
   const { hub, phone } = await openApp('/inbox');

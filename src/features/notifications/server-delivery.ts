@@ -18,6 +18,8 @@ import type { ChannelStatus, PushChannel, PushOptions } from './push-channel';
 import { watchQueue } from './queue-watcher';
 
 const REGISTRATION_RETRY_DELAY_MS = 30_000;
+/** Without a socket nothing shows that the hub is reachable, and each attempt wakes the phone. */
+const IDLE_RETRY_DELAY_MS = 30 * 60_000;
 
 export interface DeliveryDependencies extends ReceiverDependencies {
   settings: Collection<AlertSettings>;
@@ -166,7 +168,9 @@ export class ServerDelivery {
     this.runningRegistration = this.register(getExpectedRegistration(settings))
       .catch((error: unknown) => {
         this.dependencies.core.log.addError('update_registration', error);
-        if (!this.isStopped) this.retryTimer.start(REGISTRATION_RETRY_DELAY_MS, this.reconcile);
+        const isIdle = this.connection.status.get().state === 'idle';
+        const delayMs = isIdle ? IDLE_RETRY_DELAY_MS : REGISTRATION_RETRY_DELAY_MS;
+        if (!this.isStopped) this.retryTimer.start(delayMs, this.reconcile);
       })
       .finally(() => {
         this.runningRegistration = null;

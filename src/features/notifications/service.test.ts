@@ -86,6 +86,15 @@ describe('the Alerts switch', () => {
     expect(pushService.isRunning.get()).toBe(false);
   });
 
+  test('tells the user in the tray when the hub ends the session', async () => {
+    const { hub, phone, tray } = await startListening();
+    phone.platform.isForeground.set(false);
+
+    hub.revokeTokens();
+
+    await waitUntil(() => expect(tray.notifications.get()).toMatchObject([{ title: 'Alerts have stopped' }]));
+  });
+
   test('records when a phone without a queue was unreachable', async () => {
     const { phone } = await startListening();
 

@@ -1,5 +1,6 @@
 import { AppError } from '../../common/app-error';
 import type { Emitter } from '../../common/emitter';
+import { getCodeMessage } from '../../common/error-messages';
 import { createObservableValue } from '../../common/observable-value';
 import { isOnline } from '../../connection/connection-status';
 import type { ServerConnection } from '../../connection/server-connection';
@@ -112,7 +113,16 @@ export function createNotificationService(
     const dependencies = { ...services, core, inbox, receipts, presenter, settings };
     const controller = new AlertController(dependencies, connection, createChannel(core, connection));
     controllers.set(serverId, controller);
-    const unsubscribe = status.subscribe(() => isOnline(status.get()) && outbox.flush());
+    const unsubscribe = status.subscribe(() => {
+      if (isOnline(status.get())) outbox.flush();
+      // With the app closed, nothing else would tell the user.
+      if (status.get().state === 'authFailed' && settings.getById(serverId)?.isEnabled) {
+        presenter.showProblem(serverId, 'session', {
+          title: 'Alerts have stopped',
+          message: getCodeMessage('authFailed'),
+        });
+      }
+    });
     return () => {
       unsubscribe();
       controller.stop();

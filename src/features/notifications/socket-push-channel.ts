@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../common/app-error';
 import { isObject } from '../../common/parse';
 import { Timer } from '../../common/timer';
 import type { ServerConnection } from '../../connection/server-connection';
@@ -101,7 +102,10 @@ class PushSession {
       // After a failure the retry reads the same entries again.
       if (!this.deliver(messages)) this.stream?.unsubscribe();
     });
-    await this.stream.result;
+    await this.stream.result.catch((error: unknown) => {
+      // A hub without the logbook has no queue, and the channel works without one.
+      if (!hasErrorCode(error, 'commandUnknown')) throw error;
+    });
   }
 
   private deliver(messages: PushMessage[]): boolean {

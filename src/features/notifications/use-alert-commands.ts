@@ -18,6 +18,12 @@ export interface AlertCommands {
   continueFromTray(request: OpenRequest): void;
 }
 
+/** From a screen above the tabs, navigating alone would push a second set of tabs. */
+function openInbox(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/inbox');
+}
+
 function getClickAction(alert: Alert): string | undefined {
   const { clickAction } = parseOptions(alert, alert.receivedAtMs);
   return clickAction === 'noAction' ? undefined : clickAction;
@@ -34,7 +40,7 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
     const link = parseLink(text, server);
     switch (link.kind) {
       case 'inbox':
-        return router.navigate('/inbox');
+        return openInbox();
       case 'entity':
         runtime.preferences.update({ selectedServerId: serverId });
         return router.push(`/entity/${link.entityId}`);
@@ -69,7 +75,7 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
 
   /** An action that needs authentication is sent only after a tap inside the unlocked app. */
   async function continueFromTray({ alert, action }: OpenRequest): Promise<void> {
-    router.navigate('/inbox');
+    openInbox();
     if (!alert) return;
     const linkText = action ? action.uri : getClickAction(alert);
     if (linkText !== undefined) return openLink(alert, linkText);
