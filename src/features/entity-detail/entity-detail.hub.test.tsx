@@ -1,5 +1,5 @@
 import '../../../test/support/setup-gestures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { addCleanup } from '../../../test/support/cleanup';
 import { chooseOption, confirmSheet, dragSlider, pressControl, submitField } from '../../../test/support/entity-screen';
@@ -33,14 +33,15 @@ const pickDate = (text: string) => runInOrder(pressButton(/^Date,/), () => submi
 const pickTime = (text: string) => runInOrder(pressButton(/^Time,/), () => submitField('HH:mm', text, 'OK'));
 
 test('every entity of the home opens', async () => {
-  const hub = await openEntity('sun.sun');
+  const hub = await openEntity('light.missing');
   const entityIds = (await hub.getStates()).map((state) => state.entity_id);
-  await screen.findByRole('button', { name: 'Details' });
+  await screen.findByText('No longer on your hub');
 
   for (const entityId of entityIds) {
     router.setParams({ entityId });
+    // The previous entity's details are expanded, so collapsed ones belong to this entity.
     await waitUntil(() => expect(screen.getByLabelText('Details')).toBeCollapsed());
-    await pressControl('Details');
+    await fireEvent.press(screen.getByLabelText('Details'));
     expect(await screen.findByText(entityId)).toBeOnTheScreen();
   }
 
@@ -107,11 +108,15 @@ const STATE_CASES: StateCase[] = [
 
 test.each(STATE_CASES)('%s %s', async (entityId, _title, operate, expectedState) => {
   const hub = await openEntity(entityId);
-  expect(await hub.getState(entityId)).not.toMatchObject(expectedState);
+  const initialUpdateTime = (await hub.getState(entityId)).last_updated;
 
   await operate();
 
-  await waitUntil(async () => expect(await hub.getState(entityId)).toMatchObject(expectedState));
+  await waitUntil(async () => {
+    const state = await hub.getState(entityId);
+    expect(state).toMatchObject(expectedState);
+    expect(state.last_updated).not.toBe(initialUpdateTime);
+  });
 });
 
 // The demo integration changes no state for these.
