@@ -110,8 +110,8 @@ export const scenes: Scene[] = [
         await page.getByRole('heading', { name: 'Already added' }).waitFor();
         await capture('servers-duplicate');
 
-        await navigate('/servers/add');
-        await page.getByLabel('Hub address').last().fill(secondHub.url);
+        await pressButton(page, 'Back');
+        await page.getByLabel('Hub address').fill(secondHub.url);
         await pressButton(page, 'Connect');
         await submitLogin(page);
         for (const name of ['Register', 'Continue', 'Not now']) await pressButton(page, name);

@@ -38,7 +38,7 @@ function LockScreen(): ReactNode {
         <EmptyState
           icon="lock-outline"
           title="Home Companion is locked"
-          message="Use your fingerprint, face or screen lock to open it."
+          message="Use your fingerprint, face or PIN."
           action={{ label: 'Unlock', icon: 'fingerprint', onPress: unlock }}
         />
       </ScrollView>
