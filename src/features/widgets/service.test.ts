@@ -219,6 +219,18 @@ describe('a tap', () => {
 });
 
 describe('quick-settings tiles', () => {
+  test.each([
+    ['locked', false],
+    ['unlocked', true],
+  ])('a lock that is %s has isActive=%s', async (state, isActive) => {
+    const { hub, phone, widgets } = await startWidgetPhone();
+    const { id } = putBinding(phone.runtime, 'qsTile', 'lock.front_door');
+
+    hub.setState('lock.front_door', state);
+
+    await waitUntil(() => expect(widgets.findItem(id)).toMatchObject({ isActive, status: 'ready' }));
+  });
+
   test('an eleventh is refused', async () => {
     const { phone, createQsTile } = await startWidgetPhone();
     for (let index = 0; index < 10; index += 1) createQsTile(`Tile ${index}`);

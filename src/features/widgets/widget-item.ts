@@ -1,5 +1,6 @@
 import type { Binding } from '../../actions/binding';
 import type { ErrorCode } from '../../common/app-error';
+import { getDomain } from '../../entities';
 import type { WidgetItem } from '../../platform/widgets';
 import { type BindingItem, getIconCodePoint } from '../bindings/service';
 import { getEntityRoute } from '../links/service';
@@ -45,7 +46,7 @@ function getNoteText(binding: Binding, item: BindingItem, context: WidgetItemCon
 }
 
 export function createWidgetItem(binding: Binding, item: BindingItem, context: WidgetItemContext): WidgetItem {
-  const { id, label, icon, iconCodePoint, stateText, isActive } = item;
+  const { id, label, icon, iconCodePoint, stateText } = item;
   const isSensor = binding.kind === 'sensorWidget';
   const widgetItem: WidgetItem = {
     id,
@@ -53,7 +54,8 @@ export function createWidgetItem(binding: Binding, item: BindingItem, context: W
     icon,
     iconCodePoint,
     stateText,
-    isActive,
+    // A lock has a tone in both of its states, but a quick-settings tile has only on and off.
+    isActive: item.isActive && !(getDomain(binding.entityId) === 'lock' && item.tone === 'secure'),
     noteText: getNoteText(binding, item, context),
     tone: item.isStale ? 'neutral' : item.tone,
     status: item.isStale ? 'stale' : 'ready',
