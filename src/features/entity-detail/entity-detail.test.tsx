@@ -171,6 +171,39 @@ test('an unknown domain shows its state and attributes in words', async () => {
   expect(screen.getAllByText('Feeding time')[0]).toBeOnTheScreen();
 });
 
+test('the serverId parameter controls an entity of a server that is not selected', async () => {
+  const [firstHub, secondHub] = await Promise.all([startFakeHub(), startFakeHub()]);
+  const phone = await startPhone(firstHub);
+  const firstServerId = phone.serverId;
+  await phone.addServer(secondHub);
+  await renderApp(phone, `/entity/${LIGHT}?serverId=${firstServerId}`);
+  firstHub.setState(LIGHT, 'off');
+
+  await pressControl('Turn on');
+
+  await waitUntil(() => expect(firstHub.serviceCalls).toMatchObject([{ service: 'turn_on' }]));
+  expect(secondHub.serviceCalls).toEqual([]);
+});
+
+test('a to-do item moves down from its menu', async () => {
+  await openEntity('todo.shopping_list');
+
+  await pressControl('Options for Oat milk');
+  await pressControl('Move down');
+
+  await waitUntil(() => expect(screen.getAllByRole('checkbox')[1]).toHaveAccessibleName('Oat milk'));
+});
+
+test('a to-do item is deleted after a confirmation', async () => {
+  const { hub } = await openEntity('todo.shopping_list');
+
+  await pressControl('Options for Oat milk');
+  await pressControl('Delete');
+  await confirmSheet('Delete "Oat milk"?', 'Delete');
+
+  await waitUntil(() => expect(hub.getState('todo.shopping_list')?.state).toBe('2'));
+});
+
 describe('a camera', () => {
   const PICTURE_LABEL = 'Picture of Doorbell';
 
