@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 import { AppRoot } from '../../src/app-root';
 import { createRuntime } from '../../src/runtime/create-runtime';
+import { startFocusSearch } from '../tv-remote/focus-search';
 import { createBrowserPlatform } from './browser-platform';
 import { FAKE_VIEWS } from './fake-views';
 import { addServerWithLogin } from './login-flow';
@@ -13,6 +14,7 @@ export function createPhoneRoot(): ComponentType {
   if (!hubUrl) throw new Error(`Neither localStorage["${HUB_URL_KEY}"] nor EXPO_PUBLIC_HUB_URL is set.`);
   const platform = createBrowserPlatform(hubUrl);
   const runtime = createRuntime(platform);
+  if (platform.device.info.isTv) startFocusSearch(document);
   // Closing or reloading the page is the preview's way of leaving the app.
   window.addEventListener('pagehide', () => platform.isForeground.set(false));
 

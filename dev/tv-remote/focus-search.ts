@@ -1,0 +1,1 @@
+export const startFocusSearch: (root: Document) => void = () => undefined;
