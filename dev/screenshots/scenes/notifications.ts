@@ -31,10 +31,7 @@ export const scenes: Scene[] = [
       await capture('notifications-inbox-deleted');
 
       await hub.stop();
-      await page
-        .getByText(/^Offline/)
-        .first()
-        .waitFor();
+      await page.getByRole('button', { name: 'Retry' }).last().waitFor();
       await page.getByRole('button', { name: 'Close garage' }).click();
       await page.getByText(/is waiting for your hub/).waitFor();
       await capture('notifications-inbox-offline');

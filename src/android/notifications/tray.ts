@@ -63,7 +63,6 @@ async function cancel(ids: string[]): Promise<void> {
     .filter(({ id = '' }) => !ids.includes(id) && !id.startsWith(SUMMARY_ID_PREFIX))
     .map(({ notification }) => SUMMARY_ID_PREFIX + notification.android?.groupId);
   const unusedSummaryIds = shownIds.filter((id) => id.startsWith(SUMMARY_ID_PREFIX) && !usedSummaryIds.includes(id));
-  // Android lists a notification only some time after it was posted, so `ids` is not compared with `shownIds`.
   await notifee.cancelDisplayedNotifications([...ids, ...unusedSummaryIds]);
 }
 

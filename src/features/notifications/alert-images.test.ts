@@ -32,8 +32,8 @@ test("loads the hub's image through a signed path, and adds it without a second 
 
   await waitUntil(() =>
     expect(phone.platform.notifications.tray.history).toMatchObject([
-      { imageUri: undefined, isSilent: false },
-      { imageUri: IMAGE_URI, isSilent: true },
+      { imageUri: undefined, alertsOnce: false },
+      { imageUri: IMAGE_URI, alertsOnce: true },
     ]),
   );
   expect(getRequests()).toMatchObject([{ url: expect.stringContaining(`${hub.url}/media/local/door.png?authSig=`) }]);

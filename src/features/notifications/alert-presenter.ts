@@ -42,12 +42,12 @@ export class AlertPresenter {
     });
   }
 
-  /** Shows the stored state of an alert without a sound, if it is still in the inbox. */
+  /** Updates an alert in the tray without a sound. `isSilent` would also end its heads-up display. */
   async showAgain(alertId: string): Promise<void> {
     const { scheduler, notifications } = this.core.platform;
     const alert = this.inbox.alerts.getById(alertId);
     const notification = alert && !alert.isCleared && createTrayNotification(alert, scheduler.getTimeMs());
-    if (notification) await notifications.tray.show({ ...notification, isSilent: true });
+    if (notification) await notifications.tray.show({ ...notification, isSilent: false, alertsOnce: true });
   }
 
   /** Reports a failure of the app itself. It replaces the previous report with the same `key`. */
