@@ -140,6 +140,13 @@ module.exports = defineConfig([
     rules: {
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*', 'waitUntil', 'screen.findBy*'] }],
       '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise. Without await, the test passes whatever the property does.',
+        },
+      ],
     },
   },
 ]);

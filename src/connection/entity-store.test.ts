@@ -110,8 +110,8 @@ test('refuses more than 50,000 entities and keeps the previous states', () => {
   expect(store.getEntityIds()).toEqual(['light.lamp', 'switch.fan']);
 });
 
-test('a malformed entity or difference never hides the others', () => {
-  fc.assert(
+test('a malformed entity or difference never hides the others', async () => {
+  await fc.assert(
     fc.property(fc.jsonValue(), fc.jsonValue(), (state, value) => {
       const { store } = createStore({
         'sensor.bad': state,

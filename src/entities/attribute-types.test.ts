@@ -45,7 +45,7 @@ const stateArbitrary = fc.oneof(fc.constantFrom(...STATES, ...EDGE_STRINGS), fc.
 
 test.each([...Object.keys(DOMAIN_DEFINITIONS), 'aquarium', 'constructor'])(
   'no attribute value makes a function throw for the domain %s',
-  (domain) => {
+  async (domain) => {
     const context = createDisplayContext();
     const services = [...Object.keys(getDomainDefinition(domain).predictors ?? {}), 'constructor'];
 
@@ -68,7 +68,7 @@ test.each([...Object.keys(DOMAIN_DEFINITIONS), 'aquarium', 'constructor'])(
       expect(level === null || (level >= 0 && level <= 100)).toBe(true);
     });
 
-    fc.assert(property, { seed: 20270110, numRuns: 100 });
+    await fc.assert(property, { seed: 20270110, numRuns: 100 });
   },
 );
 

@@ -62,8 +62,8 @@ test('a frame over 64 MB closes the socket with its cause', () => {
   expect(onClose).toHaveBeenCalledWith(expect.objectContaining({ code: 'frameTooLarge' }));
 });
 
-test('events still arrive after any malformed frame', () => {
-  fc.assert(
+test('events still arrive after any malformed frame', async () => {
+  await fc.assert(
     fc.property(fc.oneof(fc.string(), fc.json()), (frame) => {
       const { socket } = createSocket();
       const onEvent = jest.fn();

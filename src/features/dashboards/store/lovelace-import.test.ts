@@ -84,7 +84,7 @@ test.each([
   expect(convertLovelaceConfig(config)).toEqual({ type });
 });
 
-test('gives only valid cards for arbitrary JSON', () => {
+test('gives only valid cards for arbitrary JSON', async () => {
   const entity = fc.oneof(fc.constantFrom('light.lamp', 'climate.hall', 'constructor.name'), fc.jsonValue());
   const type = fc.oneof(
     fc.constantFrom('tile', 'entities', 'conditional', 'heading', 'section', 'thermostat', 'custom:x', '__proto__'),
@@ -104,7 +104,7 @@ test('gives only valid cards for arbitrary JSON', () => {
   const view = fc.record({ cards: list, sections: list, badges: list });
   const config = fc.oneof(fc.jsonValue(), fc.record({ views: fc.array(view, { maxLength: 2 }) }));
 
-  fc.assert(
+  await fc.assert(
     fc.property(config, (value) => {
       const sections = convertViews(value).flatMap((importedView) => importedView.sections);
       for (const { entityId, kind } of sections.flatMap((section) => section.cards)) {
