@@ -12,11 +12,16 @@ configure({ asyncUtilTimeout: 15_000 });
 const routeContext = getMockContext('src/app');
 routeContext.keys().forEach((key) => routeContext(key));
 
-/** Mounts the app's real routes on `phone`, with real timers. Query it through Testing Library's `screen`. */
+/** The same routes without the allow-list for links, so that a test can start on any screen. */
+const unfilteredContext = Object.assign((key: string) => routeContext(key), routeContext, {
+  keys: () => routeContext.keys().filter((key) => !key.includes('+native-intent')),
+});
+
+/** Mounts the app's real routes on `phone` at a route or a `hearth://` link, with real timers. Query it with `screen`. */
 export async function renderApp(phone: TestPhone, path = '/') {
   const result = await render(
     <AppContext value={{ runtime: phone.runtime, views: FAKE_VIEWS }}>
-      <ExpoRoot context={routeContext} location={path} />
+      <ExpoRoot context={path.startsWith('/') ? unfilteredContext : routeContext} location={path} />
     </AppContext>,
   );
   // Updates come from a real socket at any time, so they cannot be wrapped in act().

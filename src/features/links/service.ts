@@ -38,9 +38,9 @@ export function resolveLink(url: string): string {
   return keptQuery ? `/${path}?${keptQuery}` : `/${path}`;
 }
 
-/** The router also passes its own `location` here, which is a route and not a URL. */
+/** An explicit intent can carry a path without a scheme, so that is filtered too. */
 export function redirectSystemPath({ path }: { path: string }): string {
-  return path.startsWith('/') ? path : resolveLink(path);
+  return resolveLink(path.startsWith('/') ? LINK_PREFIX + path : path);
 }
 
 export function getConfirmationRoute(confirmationId: string): string {
