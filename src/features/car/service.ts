@@ -1,6 +1,9 @@
 import type { Core } from '../../runtime/core';
 import type { FavouriteService } from '../favourites/service';
+import { SurfaceHost } from '../surfaces/service';
 
-export type CarService = object;
+export type CarService = SurfaceHost;
 
-export const createCarService: (core: Core, services: { favourites: FavouriteService }) => CarService = () => ({});
+export function createCarService(core: Core, { favourites }: { favourites: FavouriteService }): CarService {
+  return new SurfaceHost(core, { source: 'car', channel: core.platform.car, favourites });
+}

@@ -1,0 +1,1 @@
+export { SurfacesScreen as default } from '../features/surfaces/surfaces-screen';

@@ -1,0 +1,1 @@
+export { type SensorMessage, SurfaceHost } from './surface-host';

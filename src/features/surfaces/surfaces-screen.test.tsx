@@ -1,0 +1,39 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../../../test/support/render-app';
+import { startFakeHub, startPhone } from '../../../test/support/test-phone';
+
+test('shows the car when it connects', async () => {
+  const phone = await startPhone(await startFakeHub());
+  await renderApp(phone, '/surfaces');
+  await screen.findByText('Not connected');
+
+  phone.platform.car.isConnected.set(true);
+
+  expect(await screen.findByText("Connected. Open this app on your car's screen.")).toBeOnTheScreen();
+});
+
+test("the opt-in reveals the watch's sensors, switched off", async () => {
+  await renderApp(await startPhone(await startFakeHub()), '/surfaces');
+
+  await userEvent.press(await screen.findByRole('switch', { name: /^Control from the watch/ }));
+
+  expect(await screen.findByRole('switch', { name: /^Heart rate/ })).not.toBeChecked();
+});
+
+test('lists a registered TV and no phone', async () => {
+  const hub = await startFakeHub();
+  await startPhone(hub, 'member', { deviceInfo: { isTv: true, model: 'BRAVIA 8' } });
+
+  await renderApp(await startPhone(hub), '/surfaces');
+
+  expect(await screen.findByText(/^Registered · /)).toHaveTextContent('Registered · BRAVIA 8');
+});
+
+test('says that the build leaves the watch out', async () => {
+  const phone = await startPhone(await startFakeHub());
+  phone.platform.watch.isIncluded = false;
+
+  await renderApp(phone, '/surfaces');
+
+  expect(await screen.findByText('This copy of the app was built without Wear OS.')).toBeOnTheScreen();
+});
