@@ -57,7 +57,6 @@ const config: ExpoConfig = {
     // Its backup rules would include every other SharedPreferences file. with-backup-exclusion replaces them.
     ['expo-secure-store', { configureAndroidBackup: false }],
     'expo-background-task',
-    'expo-quick-actions',
     'react-native-nfc-manager',
     './plugins/with-backup-exclusion',
     './plugins/with-network-security',
