@@ -42,7 +42,11 @@ export function spawnExpo(cliArguments: string[], environment: Record<string, st
 
 /** Writes the production build of the preview to `outputDirectory`. */
 export async function exportPreview(outputDirectory: string): Promise<void> {
-  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], { NODE_ENV: 'production' });
+  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], {
+    NODE_ENV: 'production',
+    // One bundle, as on the phone.
+    EXPO_NO_BUNDLE_SPLITTING: '1',
+  });
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
 }

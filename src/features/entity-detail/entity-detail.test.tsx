@@ -1,4 +1,3 @@
-import '../../../test/support/setup-gestures';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { FakeHub } from '../../../dev/fake-hub';

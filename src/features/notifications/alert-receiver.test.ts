@@ -250,7 +250,7 @@ test('an alert is shown whatever its other fields hold', async () => {
     .tuple(fc.dictionary(fc.constantFrom(...fieldNames), value), fc.oneof(value, fc.array(fc.oneof(value, action))))
     .map(([options, actions]) => ({ ...options, actions }));
 
-  fc.assert(
+  await fc.assert(
     fc.property(value, fc.oneof(value, fields), (title, data) => {
       const previousCount = tray.history.length;
 
@@ -271,7 +271,7 @@ test('an alert is shown whatever its other fields hold', async () => {
 test('no JSON value makes the receiver throw', async () => {
   const { channel } = await startAlertService();
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.jsonValue(), (payload) => {
       expect(() => channel.push(payload)).not.toThrow();
     }),

@@ -92,8 +92,8 @@ function listOrigins(text: string, kind?: 'external'): string[] {
   return url.isValid ? url.origins : [];
 }
 
-test('every accepted text yields canonical origins', () => {
-  fc.assert(
+test('every accepted text yields canonical origins', async () => {
+  await fc.assert(
     fc.property(urlLikeText, (text) => {
       expect(listOrigins(text).map((origin) => new URL(origin).origin)).toEqual(listOrigins(text));
     }),
@@ -101,8 +101,8 @@ test('every accepted text yields canonical origins', () => {
   );
 });
 
-test('no text yields an external URL without https', () => {
-  fc.assert(
+test('no text yields an external URL without https', async () => {
+  await fc.assert(
     fc.property(urlLikeText, (text) => {
       expect(listOrigins(text, 'external').filter((origin) => !origin.startsWith('https://'))).toEqual([]);
     }),
@@ -110,11 +110,11 @@ test('no text yields an external URL without https', () => {
   );
 });
 
-test('case, padding and a pasted path do not change the result', () => {
+test('case, padding and a pasted path do not change the result', async () => {
   const host = fc.oneof(fc.ipV4(), fc.domain());
   const padding = fc.constantFrom('', ' ', '\n', '\u00a0', '\u200b');
   const path = fc.constantFrom('', '/', '/lovelace/0?edit=1', '?a=b@c', '#top');
-  fc.assert(
+  await fc.assert(
     fc.property(host, fc.integer({ min: 1, max: 65_535 }), padding, path, (name, port, space, suffix) => {
       const cleanText = `https://${name}:${port}`;
       expect(listOrigins(`${space}${cleanText.toUpperCase()}${suffix}${space}`)).toEqual([new URL(cleanText).origin]);

@@ -63,14 +63,14 @@ test('does not read a file whose size is over the limit', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
-test('a byte order mark, line endings and indentation do not change the result', () => {
+test('a byte order mark, line endings and indentation do not change the result', async () => {
   const label = fc.string({ unit: 'binary', minLength: 1, maxLength: 15 });
   const format = fc.record({
     prefix: fc.constantFrom('', '\ufeff'),
     newline: fc.constantFrom('\n', '\r\n'),
     indent: fc.nat(4),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(label, format, (text, { prefix, newline, indent }) => {
       const backup = createBackup({ bindings: [{ ...WIDGET, label: text }] });
       const fileText = prefix + JSON.stringify(backup, null, indent).replaceAll('\n', newline) + newline;
@@ -80,8 +80,8 @@ test('a byte order mark, line endings and indentation do not change the result',
   );
 });
 
-test('no truncated file is accepted', () => {
-  fc.assert(
+test('no truncated file is accepted', async () => {
+  await fc.assert(
     fc.property(fc.nat(TEXT.length - 1), (length) => {
       expect(parseBackup(TEXT.slice(0, length)).isValid).toBe(false);
     }),

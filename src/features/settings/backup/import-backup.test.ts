@@ -140,7 +140,7 @@ test('a server is not guessed among several with the same name', async () => {
 test('a backup with any one value replaced is refused, or imports into a state that exports validly', async () => {
   const { phone, text } = await prepareMove();
   const values = [...text.matchAll(/(?<=": )[^[{\n,]+/g)];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...values), fc.json({ maxDepth: 1 }), (match, json) => {
       const changedText = text.slice(0, match.index) + json + text.slice(match.index + match[0].length);
       if (parseBackup(changedText).isValid) importText(phone, changedText);
