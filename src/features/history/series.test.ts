@@ -86,13 +86,13 @@ describe('createStateSeries', () => {
     expect(values).toEqual(expect.arrayContaining([99, -99]));
   });
 
-  test('downsampling never changes the figures', () => {
+  test('downsampling never changes the figures', async () => {
     const valuesArbitrary = fc.array(fc.integer({ min: -999, max: 999 }), {
       minLength: 1,
       maxLength: 500,
       size: 'max',
     });
-    fc.assert(
+    await fc.assert(
       fc.property(valuesArbitrary, fc.integer({ min: 1, max: 240 }), (values, bucketCount) => {
         const sum = values.reduce((total, value) => total + value);
         const expected = { min: Math.min(...values), average: sum / values.length, max: Math.max(...values), sum };
