@@ -14,8 +14,11 @@ export class FakeScheduler implements Scheduler {
   private readonly tasks = new Set<Task>();
   private offsetMs: number;
 
-  constructor(private readonly mode: 'realTime' | 'manual' = 'realTime') {
-    this.offsetMs = mode === 'manual' ? Date.now() : 0;
+  constructor(
+    private readonly mode: 'realTime' | 'manual' = 'realTime',
+    manualStartTimeMs = Date.now(),
+  ) {
+    this.offsetMs = mode === 'manual' ? manualStartTimeMs : 0;
   }
 
   get pendingTaskCount(): number {
@@ -48,6 +51,15 @@ export class FakeScheduler implements Scheduler {
       if (task.dueTimeMs <= this.getTimeMs()) this.runTask(task);
       else this.startTimeout(task);
     }
+  }
+
+  /** Moves to the next task and runs it. Returns false, and moves to `endTimeMs`, when none is due until then. */
+  runNextTask(endTimeMs: number): boolean {
+    const task = this.findNextTask();
+    const isDue = task !== undefined && task.dueTimeMs <= endTimeMs;
+    this.offsetMs += Math.max(0, (isDue ? task.dueTimeMs : endTimeMs) - this.getTimeMs());
+    if (isDue) this.runTask(task);
+    return isDue;
   }
 
   cancelAll(): void {

@@ -14,18 +14,25 @@ function findKeys(store: TextStore, prefix: string): string[] {
   return [...store.keys()].filter((key) => key.startsWith(prefix));
 }
 
+function deleteKeys(store: TextStore, prefix: string): void {
+  for (const key of findKeys(store, prefix)) store.delete(key);
+}
+
 export class FakeDatabaseProvider implements DatabaseProvider {
   /** While true, every write throws. */
   isDiskFull = false;
   /** While true, every read of the cache throws. Deleting the cache clears it. */
   isCacheCorrupt = false;
+  /** Every read of these tables of the records throws. */
+  readonly corruptRecordTables = new Set<string>();
 
   constructor(private readonly store: TextStore) {}
 
   open(name: DatabaseName): Database {
     const { store } = this;
     const getPrefix = (table: string): string => {
-      if (name === 'cache' && this.isCacheCorrupt) throw new Error('database disk image is malformed');
+      const isCorrupt = name === 'cache' ? this.isCacheCorrupt : this.corruptRecordTables.has(table);
+      if (isCorrupt) throw new Error('database disk image is malformed');
       return `${name}:${table}:`;
     };
     const getKeys = (table: string): string[] => {
@@ -37,19 +44,26 @@ export class FakeDatabaseProvider implements DatabaseProvider {
       getKeys,
       getRows: (table) => getKeys(table).map((key) => ({ key, value: store.get(getPrefix(table) + key) ?? '' })),
       write: (changes) => {
-        if (this.isDiskFull) throw new Error('database or disk is full');
+        this.assertFreeSpace();
         for (const { table, key, value } of changes) {
           if (value === null) store.delete(getPrefix(table) + key);
           else store.set(getPrefix(table) + key, value);
         }
       },
-      deleteTables: (namePrefix) => findKeys(store, `${name}:${namePrefix}`).forEach((key) => store.delete(key)),
+      deleteTables: (namePrefix) => {
+        this.assertFreeSpace();
+        deleteKeys(store, `${name}:${namePrefix}`);
+      },
     };
   }
 
   deleteCache(): void {
     this.isCacheCorrupt = false;
-    this.open('cache').deleteTables('');
+    deleteKeys(this.store, 'cache:');
+  }
+
+  private assertFreeSpace(): void {
+    if (this.isDiskFull) throw new Error('database or disk is full');
   }
 }
 

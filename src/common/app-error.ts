@@ -40,6 +40,8 @@ export type ErrorCode =
   | 'phoneLocked'
   // The device
   | 'storageWriteFailed'
+  | 'storageUnreadable'
+  | 'storageTooNew'
   | 'cacheWriteFailed'
   | 'cacheCorrupt'
   | 'credentialsUnreadable'

@@ -37,6 +37,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   codeRequired: 'This needs a code. Use the app on your phone.',
   phoneLocked: 'Unlock your phone first.',
   storageWriteFailed: "Couldn't save the change. Free some storage on this phone and try again.",
+  storageUnreadable:
+    "Some of your saved data can't be read, so changes can't be saved. Restart your phone. If that doesn't help, export a backup and clear this app's storage.",
+  storageTooNew: 'Your data was saved by a newer version of this app. Update the app to make changes.',
   cacheWriteFailed: "Couldn't save the latest states for offline use. Free some storage on this phone.",
   cacheCorrupt: 'The offline copy of your home was damaged and will be loaded again. Your settings are intact.',
   credentialsUnreadable: "Couldn't read the saved sign-in from this phone's secure storage.",

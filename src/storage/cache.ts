@@ -37,8 +37,18 @@ export class Cache {
     };
   }
 
+  /** Deleting rows needs free space too. Without it the whole cache is deleted, so that no data of the server stays. */
   removeServerTables(serverId: string): void {
-    this.write((database) => database.deleteTables(`${serverId}/`));
+    if (!this.write((database) => database.deleteTables(`${serverId}/`))) this.deleteDatabase();
+  }
+
+  private deleteDatabase(): void {
+    this.database = null;
+    try {
+      this.databases.deleteCache();
+    } catch (cause) {
+      this.onError(new AppError('cacheCorrupt', 'Deleting the cache failed.', { cause }));
+    }
   }
 
   private getDatabase(): Database {
@@ -49,18 +59,20 @@ export class Cache {
     try {
       return query(this.getDatabase());
     } catch (cause) {
-      this.database = null;
-      this.databases.deleteCache();
+      this.deleteDatabase();
       this.onError(new AppError('cacheCorrupt', 'Reading the cache failed, so it was deleted.', { cause }));
       return undefined;
     }
   }
 
-  private write(update: (database: Database) => void): void {
+  /** Returns whether `update` succeeded. */
+  private write(update: (database: Database) => void): boolean {
     try {
       update(this.getDatabase());
+      return true;
     } catch (cause) {
       this.onError(new AppError('cacheWriteFailed', 'Writing the cache failed.', { cause }));
+      return false;
     }
   }
 }

@@ -2,13 +2,16 @@ import { createStore } from 'tinybase/store';
 import type * as z from 'zod/mini';
 import { AppError } from '../common/app-error';
 import { Emitter } from '../common/emitter';
-import type { Database, RowChange } from '../platform/core';
+import { createObservableValue } from '../common/observable-value';
+import type { Database, DatabaseProvider, Observable, RowChange } from '../platform/core';
 import { Collection, type RecordTable, type StoredRecord } from './collection';
 
 /** The version of the stored records. A release that changes a schema raises it and migrates the records. */
 export const FORMAT_VERSION = 1;
 const VERSION_ROW = { table: 'meta', key: 'formatVersion' };
 const JSON_CELL = 'json';
+
+type RecordDatabase = Pick<Database, 'getRow' | 'getRows' | 'write'>;
 
 /**
  * What the user created. A TinyBase store holds each record as one JSON cell, and a transaction commits only after
@@ -22,9 +25,19 @@ export class RecordStore {
   /** The rows that the open transaction changed, or null outside a transaction. */
   private changes: RowChange[] | null = null;
   private hasVersionRow: boolean;
+  private readonly errorValue = createObservableValue<AppError | null>(null);
+  /**
+   * `storageUnreadable` or `storageTooNew`. The readable records stay in use, and every write throws this error, since
+   * it could overwrite what this process cannot read.
+   */
+  readonly error: Observable<AppError | null> = this.errorValue;
 
-  constructor(private readonly database: Database) {
-    this.hasVersionRow = database.getRow(VERSION_ROW.table, VERSION_ROW.key) !== undefined;
+  constructor(private readonly database: RecordDatabase) {
+    const version = this.read(() => database.getRow(VERSION_ROW.table, VERSION_ROW.key));
+    this.hasVersionRow = version !== undefined;
+    if (Number(version) > FORMAT_VERSION) {
+      this.errorValue.set(new AppError('storageTooNew', `formatVersion=${version} exceeds ${FORMAT_VERSION}.`));
+    }
   }
 
   /** Opens each name once. Its rows are read at the first access. Records with a `serverId` go with their server. */
@@ -58,8 +71,20 @@ export class RecordStore {
     this.runTransaction(() => this.collections.forEach((collection) => collection.removeByServer(serverId)));
   }
 
+  private read<T>(query: () => T): T | undefined {
+    try {
+      return query();
+    } catch (cause) {
+      if (!this.error.get())
+        this.errorValue.set(new AppError('storageUnreadable', 'Reading records failed.', { cause }));
+      return undefined;
+    }
+  }
+
   private writeChanges(changes: RowChange[]): void {
     if (changes.length === 0) return;
+    const error = this.error.get();
+    if (error) throw error;
     const versionChanges = this.hasVersionRow ? [] : [{ ...VERSION_ROW, value: String(FORMAT_VERSION) }];
     try {
       this.database.write([...versionChanges, ...changes]);
@@ -71,8 +96,8 @@ export class RecordStore {
 
   private loadTable(table: string): void {
     if (this.loadedTables.has(table)) return;
-    const rows = this.database.getRows(table).map(({ key, value }) => [key, { [JSON_CELL]: value }]);
-    this.store.setTable(table, Object.fromEntries(rows));
+    const rows = this.read(() => this.database.getRows(table)) ?? [];
+    this.store.setTable(table, Object.fromEntries(rows.map(({ key, value }) => [key, { [JSON_CELL]: value }])));
     this.loadedTables.add(table);
   }
 
@@ -104,5 +129,17 @@ export class RecordStore {
       subscribe: emitter.subscribe,
       runTransaction: (update) => this.runTransaction(update),
     };
+  }
+}
+
+/** Never throws: a database that fails to open gives an empty store whose `error` is `storageUnreadable`. */
+export function openRecordStore(databases: DatabaseProvider): RecordStore {
+  try {
+    return new RecordStore(databases.open('records'));
+  } catch (error) {
+    const throwError = (): never => {
+      throw error;
+    };
+    return new RecordStore({ getRow: throwError, getRows: throwError, write: throwError });
   }
 }
