@@ -37,7 +37,8 @@ interface PreparedCall {
   call: ServiceCall;
   targets: EntityState[];
   createdAtMs: number;
-  isSensitive: boolean;
+  /** Whether the hub must have just answered on the path that the call takes. */
+  needsFreshReply: boolean;
 }
 
 /** The one path from any `ActionSource` to a service call. A call is never queued and never retried. */
@@ -68,8 +69,10 @@ export class ActionExecutor {
       if (request.alwaysConfirms || needsCode || requiresConfirmation(call, source, expandedTarget, getEntity)) {
         return { status: 'needsConfirmation', confirmation: this.createConfirmation(request, call, targets) };
       }
-      const isSensitive = expandedTarget.entityIds.some(isSensitiveEntity);
-      await this.sendCall({ connection, route, call, targets, createdAtMs, isSensitive });
+      const isSensitive = !expandedTarget.isComplete || expandedTarget.entityIds.some(isSensitiveEntity);
+      // In the background, the socket's last pong can be 6 minutes old.
+      const needsFreshReply = isSensitive || !this.platform.isForeground.get();
+      await this.sendCall({ connection, route, call, targets, createdAtMs, needsFreshReply });
       return { status: 'done', call };
     } catch (error) {
       return this.createFailure(source, error);
@@ -116,7 +119,7 @@ export class ActionExecutor {
       const route = new CallRoute(connection);
       const targets = await readAvailableTargets(route, call);
       const callWithCode = code ? { ...call, data: { ...call.data, code } } : call;
-      await this.sendCall({ connection, route, call: callWithCode, targets, createdAtMs, isSensitive: true });
+      await this.sendCall({ connection, route, call: callWithCode, targets, createdAtMs, needsFreshReply: true });
       return { status: 'done', call };
     } catch (error) {
       return this.createFailure(source, error);
@@ -133,10 +136,11 @@ export class ActionExecutor {
     return connection;
   }
 
-  private async sendCall({ connection, route, call, targets, createdAtMs, isSensitive }: PreparedCall): Promise<void> {
+  private async sendCall(preparedCall: PreparedCall): Promise<void> {
+    const { connection, route, call, targets, createdAtMs, needsFreshReply } = preparedCall;
     const revertPredictions = showPredictions(connection.entities, this.platform.scheduler, call, targets);
     try {
-      const send = await route.openSender(isSensitive);
+      const send = await route.openSender(needsFreshReply);
       this.assertNotExpired(createdAtMs);
       await waitForConfirmation(connection.entities, targets, send(call));
     } catch (error) {

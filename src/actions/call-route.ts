@@ -56,8 +56,9 @@ export class CallRoute implements TargetSource {
     }
     const { webhook } = this.connection;
     const address = this.answeredAddress ?? (await webhook.sendWithFailover({ type: 'get_config' })).address;
+    const sendRequest = await webhook.openSender(address);
     return ({ domain, service, target, data }) =>
-      webhook.sendTo(address, {
+      sendRequest({
         type: 'call_service',
         // The webhook rejects a `target` key.
         data: { domain, service, service_data: { ...data, ...target } },

@@ -4,6 +4,8 @@ import type { ServiceCall } from '../entities/service-call';
 
 const ENTITY_ID_PATTERN = /^[a-z0-9_]+\.[a-z0-9_]+$/;
 const CONTAINER_DOMAINS = ['group', 'scene'];
+/** A group helper of covers is itself a cover, without the device class of its members. */
+const EXPANDED_DOMAINS = [...CONTAINER_DOMAINS, 'cover'];
 const INDIRECT_TARGET_KEYS = ['area_id', 'device_id', 'floor_id', 'label_id'];
 
 export interface TargetSource {
@@ -59,11 +61,13 @@ export async function expandTarget(call: ServiceCall, source: TargetSource): Pro
 
   while (newIds.length > 0) {
     for (const entityId of newIds) foundIds.add(entityId);
-    const containerIds = newIds.filter((entityId) => CONTAINER_DOMAINS.includes(getDomain(entityId)));
-    const containers = containerIds.length > 0 ? await source.readStates(containerIds) : [];
-    const memberLists = containers.map(({ attributes }) => attributes.entity_id).filter(Array.isArray);
-    if (memberLists.length < containerIds.length) isComplete = false;
-    newIds = [...new Set(memberLists.flat().map(String))].filter((entityId) => !foundIds.has(entityId));
+    const candidateIds = newIds.filter((entityId) => EXPANDED_DOMAINS.includes(getDomain(entityId)));
+    const candidates = candidateIds.length > 0 ? await source.readStates(candidateIds) : [];
+    const containers = candidates.filter(({ attributes }) => Array.isArray(attributes.entity_id));
+    const expandedIds = containers.map(({ entityId }) => entityId);
+    if (newIds.some((id) => CONTAINER_DOMAINS.includes(getDomain(id)) && !expandedIds.includes(id))) isComplete = false;
+    const memberIds = containers.flatMap(({ attributes }) => attributes.entity_id).map(String);
+    newIds = [...new Set(memberIds)].filter((entityId) => !foundIds.has(entityId));
   }
   return { entityIds: [...foundIds], isComplete };
 }

@@ -1,4 +1,4 @@
-import { type AppError, type ErrorCode, toAppError } from '../common/app-error';
+import { AppError, type ErrorCode, toAppError } from '../common/app-error';
 import { createObservableValue } from '../common/observable-value';
 import { Timer } from '../common/timer';
 import type { Observable } from '../platform/core';
@@ -63,14 +63,15 @@ export class ConnectionLoop {
   }
 
   stop(state: StoppedState): void {
-    this.cancelAttempt();
     this.connectingTimer.cancel();
+    this.replaceAttempt(null);
     if (this.status.get().state !== state) this.statusValue.set({ state });
   }
 
-  private cancelAttempt(): void {
+  /** Listeners of `session` can start or stop the loop, so `nextAttempt` is in place before they run. */
+  private replaceAttempt(nextAttempt: AbortController | null): void {
     const { attempt, currentSession } = this;
-    this.attempt = null;
+    this.attempt = nextAttempt;
     this.currentSession = null;
     this.retryTimer.cancel();
     attempt?.abort();
@@ -79,9 +80,10 @@ export class ConnectionLoop {
   }
 
   private startAttempt(): void {
-    this.cancelAttempt();
-    this.attempt = new AbortController();
-    void this.connect(this.attempt.signal);
+    const attempt = new AbortController();
+    this.replaceAttempt(attempt);
+    if (attempt.signal.aborted) return;
+    void this.connect(attempt.signal);
     const status = this.status.get();
     if (status.state === 'offline') this.setOffline(status.cause, null);
   }
@@ -93,7 +95,8 @@ export class ConnectionLoop {
         { signal },
       );
       if (signal.aborted) session.socket.close();
-      else this.adoptSession(session, signal);
+      else if (session.socket.isOpen) this.adoptSession(session, signal);
+      else throw new AppError('unreachable', `The socket to ${session.address.url} closed after get_config.`);
     } catch (error) {
       if (!signal.aborted) this.handleFailure(toAppError(error));
     }
@@ -113,6 +116,7 @@ export class ConnectionLoop {
       log.addError(`The socket to ${session.address.url}`, error);
       this.currentSession = null;
       this.sessionValue.set(null);
+      if (signal.aborted) return;
       const wasStable = platform.scheduler.getTimeMs() - startTimeMs >= MIN_SESSION_DURATION_MS;
       if (!wasStable || !session.progress.get().isReady) return this.handleFailure(error);
       this.setOffline(error.code, null);

@@ -47,6 +47,31 @@ export class HubAccess {
   }
 
   /**
+   * Runs a request that carries a credential, and aborts it when the network changes under an http endpoint: a request
+   * that is still connecting would reach whichever host has that address on the new network.
+   */
+  async runWhileTrusted<T>(
+    endpoint: Endpoint,
+    sendRequest: (signal: AbortSignal) => Promise<T>,
+    signal?: AbortSignal,
+  ): Promise<T> {
+    this.assertTrusted(endpoint);
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    const unsubscribe = this.context.platform.network.subscribe(() => {
+      if (!this.isTrusted(endpoint.url)) abort();
+    });
+    try {
+      return await sendRequest(controller.signal);
+    } finally {
+      unsubscribe();
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  /**
    * Runs `operation` on each endpoint in turn until it succeeds, with a timeout for each. An attempt that timed out
    * may still have reached the hub, so `operation` must be safe to repeat.
    */
@@ -106,7 +131,8 @@ export class HubAccess {
       if (hasErrorCode(error, 'identityUnverified')) await probeManifest(platform, address, signal);
       throw error;
     }
-    this.verifiedNetworkIds.set(endpoint.url, networkId);
+    // A late reply from the previous network must not replace the current network's result.
+    if (networkId === platform.network.get().networkId) this.verifiedNetworkIds.set(endpoint.url, networkId);
     this.assertTrusted(endpoint);
     return address;
   }

@@ -37,8 +37,8 @@ export class ServerConnection {
   private readonly loop: ConnectionLoop;
   private readonly statusTable: CacheTable;
   private readonly cleanups = new CleanupStack();
+  private readonly socketHolders = new Set<object>();
   private readonly watchLists = new Set<{ entityIds: readonly string[] }>();
-  private socketHolderCount = 0;
   private isSelected = false;
   private isDisposed = false;
   private connectionKey: string;
@@ -78,10 +78,11 @@ export class ServerConnection {
 
   /** Keeps the socket open in the background, until the returned function is called. */
   holdSocket(): Unsubscribe {
-    this.socketHolderCount += 1;
+    const holder = {};
+    this.socketHolders.add(holder);
     this.reconcile();
     return () => {
-      this.socketHolderCount -= 1;
+      this.socketHolders.delete(holder);
       this.reconcile();
     };
   }
@@ -136,15 +137,24 @@ export class ServerConnection {
   async sendRest(request: RestRequest): Promise<unknown> {
     const { address } = this.requireSession();
     return this.tokens.runWithToken(address, (accessToken) =>
-      sendRestRequest(this.context.platform, address, { ...request, accessToken }),
+      this.access.runWhileTrusted(
+        address,
+        (signal) => sendRestRequest(this.context.platform, address, { ...request, accessToken, signal }),
+        request.signal,
+      ),
     );
   }
 
   /** Reads `entityIds` into the store through the webhook, for use without a full subscription. */
   async fetchStates(entityIds: string[]): Promise<{ address: TrustedAddress; missingIds: string[] }> {
+    const previousStates = new Map(entityIds.map((entityId) => [entityId, this.entities.getReported(entityId)]));
     const { reply, address } = await this.webhook.sendWithFailover(createStateRequest(entityIds));
     const states = parseStateReply(reply);
-    if (!this.isDisposed) this.entities.mergeStates(states);
+    // The reply can be older than what the socket delivered during the request, and the socket sends no change twice.
+    const currentStates = Object.entries(states).filter(
+      ([entityId]) => !this.session.get() || this.entities.getReported(entityId) === previousStates.get(entityId),
+    );
+    if (!this.isDisposed) this.entities.mergeStates(Object.fromEntries(currentStates));
     return { address, missingIds: entityIds.filter((entityId) => !states[entityId]) };
   }
 
@@ -191,7 +201,7 @@ export class ServerConnection {
     if (this.isDisposed || !server) return;
     if (server.authState !== 'signedIn') return this.loop.stop(server.authState);
     const isForeground = this.context.platform.isForeground.get();
-    if (!isForeground && this.socketHolderCount === 0) return this.loop.stop('idle');
+    if (!isForeground && this.socketHolders.size === 0) return this.loop.stop('idle');
 
     const watchedIds = new Set([...this.watchLists].flatMap(({ entityIds }) => entityIds));
     this.loop.setFilter(isForeground && this.isSelected ? 'all' : [...watchedIds].sort());

@@ -10,6 +10,8 @@ export class TokenManager {
   private runningRefresh: Promise<Tokens> | null = null;
   /** URLs that refused this user. The hub counts each refusal as a failed login, so they are not asked again. */
   private readonly refusals = new Map<string, AppError>();
+  /** Never sent again, also when a full disk keeps `authState` from being saved. */
+  private revokedRefreshToken: string | null = null;
 
   constructor(
     private readonly context: ConnectionContext,
@@ -33,7 +35,9 @@ export class TokenManager {
       return this.getTokens(address, { signal, rejectedToken });
     }
     this.access.assertSignedIn();
-    if (!tokens) throw new AppError('authFailed', `serverId=${this.serverId} has no tokens.`);
+    if (!tokens || tokens.refreshToken === this.revokedRefreshToken) {
+      throw new AppError('authFailed', `serverId=${this.serverId} has no valid refresh token.`);
+    }
     const refusal = this.refusals.get(address.url);
     if (refusal) throw refusal;
 
@@ -69,23 +73,36 @@ export class TokenManager {
   }
 
   private async refresh(address: TrustedAddress, refreshToken: string, signal?: AbortSignal): Promise<Tokens> {
-    const { platform, credentials, serverRecords, log } = this.context;
+    const { platform, credentials, log } = this.context;
     const { clientId } = this.access.getServer();
-    this.access.assertTrusted(address);
-    try {
-      const tokens = await refreshTokens(platform, address, { refreshToken, clientId, signal });
-      // The user may have signed out or in again during the request.
-      await credentials.update(this.serverId, (current) =>
-        current.tokens?.refreshToken === refreshToken ? { tokens } : {},
-      );
-      log.add(`Refreshed the access token through ${address.url}.`);
-      return tokens;
-    } catch (error) {
+    const sendRequest = (requestSignal: AbortSignal): Promise<Tokens> =>
+      refreshTokens(platform, address, { refreshToken, clientId, signal: requestSignal });
+    const tokens = await this.access.runWhileTrusted(address, sendRequest, signal).catch(async (error: unknown) => {
       this.recordRefusal(address.url, error);
-      if (hasErrorCode(error, 'authFailed') && this.access.getServer().authState === 'signedIn') {
-        serverRecords.update(this.serverId, { authState: 'authFailed' });
-      }
+      if (hasErrorCode(error, 'authFailed')) await this.handleRevocation(refreshToken);
       throw error;
+    });
+    log.add(`Refreshed the access token through ${address.url}.`);
+
+    // The user may have signed out or in again during the request. A token that cannot be saved still works.
+    await credentials
+      .update(this.serverId, (current) => (current.tokens?.refreshToken === refreshToken ? { tokens } : {}))
+      .catch((error: unknown) => log.addError('Saving the access token', error));
+    this.access.assertSignedIn();
+    return tokens;
+  }
+
+  /** Ends the session of `refreshToken`. Throws `cancelled` when the user has signed in again since. */
+  private async handleRevocation(refreshToken: string): Promise<void> {
+    const { credentials, serverRecords, log } = this.context;
+    this.revokedRefreshToken = refreshToken;
+    const { tokens } = await credentials.get(this.serverId);
+    this.access.assertSignedIn();
+    if (tokens?.refreshToken !== refreshToken) throw new AppError('cancelled', 'refreshToken was replaced.');
+    try {
+      serverRecords.update(this.serverId, { authState: 'authFailed' });
+    } catch (error) {
+      log.addError('Saving authState', error);
     }
   }
 }

@@ -32,9 +32,20 @@ export class WebhookClient {
   }
 
   async sendTo(address: TrustedAddress, request: WebhookRequest): Promise<unknown> {
+    const sendRequest = await this.openSender(address);
+    return sendRequest(request);
+  }
+
+  /** Reads the credentials first, so that the returned function starts its request without an `await` before it. */
+  async openSender(address: TrustedAddress): Promise<(request: WebhookRequest) => Promise<unknown>> {
     const { webhook } = await this.context.credentials.get(this.serverId);
-    this.access.assertSignedIn();
-    this.access.assertTrusted(address);
-    return sendWebhookRequest(this.context.platform, address, webhook, request);
+    return async (request) => {
+      this.access.assertSignedIn();
+      return this.access.runWhileTrusted(
+        address,
+        (signal) => sendWebhookRequest(this.context.platform, address, webhook, { ...request, signal }),
+        request.signal,
+      );
+    };
   }
 }

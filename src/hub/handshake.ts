@@ -1,4 +1,4 @@
-import { AppError } from '../common/app-error';
+import { AppError, toAppError } from '../common/app-error';
 import { isObject, parseJson } from '../common/parse';
 import { getCustomHeaders, type HubAddress, type HubPlatform } from './http';
 import { HubSocket } from './socket';
@@ -6,6 +6,15 @@ import { isVersionAtLeast, MIN_HUB_VERSION } from './version';
 
 export function getSocketUrl(address: HubAddress): string {
   return `${address.url.replace(/^http/, 'ws')}/api/websocket`;
+}
+
+/** A listener that throws skips the rest of a coalesced frame, so the states are current again only on a new socket. */
+function receiveFrame(socket: HubSocket, text: string): void {
+  try {
+    socket.receiveFrame(text);
+  } catch (error) {
+    socket.close(toAppError(error));
+  }
 }
 
 /** Opens and authenticates a socket. `signal` aborts the handshake and has no effect afterwards. */
@@ -46,7 +55,7 @@ export function openHubSocket(
     }
 
     const rawSocket = platform.transport.openSocket(getSocketUrl(address), getCustomHeaders(address), {
-      onMessage: (text) => (socket ? socket.receiveFrame(text) : receiveHandshakeMessage(parseJson(text))),
+      onMessage: (text) => (socket ? receiveFrame(socket, text) : receiveHandshakeMessage(parseJson(text))),
       onClose: () => {
         const error = new AppError('unreachable', `The socket to ${address.url} closed.`);
         if (socket) socket.close(error);
