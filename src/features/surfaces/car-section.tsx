@@ -19,7 +19,7 @@ export function CarSection(): ReactNode {
     );
   }
   return (
-    <Section title="Car" footnote="Locks, covers and alarms stay hidden in the car until you ask for them.">
+    <Section title="Car" footnote="Locks, covers and alarms appear only when you ask.">
       <StatusRow surfaceName="car" icon="car" readStatus={() => car.readIsConnected().then(describeCarStatus)} />
     </Section>
   );

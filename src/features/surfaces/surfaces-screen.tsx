@@ -27,12 +27,17 @@ function FavouritesSection(): ReactNode {
 }
 
 export function SurfacesScreen(): ReactNode {
+  const { isTv } = useRuntime().platform.device.info;
   return (
     <ServerScope>
       <Screen title="Car, watch & TV">
-        <FavouritesSection />
-        <CarSection />
-        <WatchSection />
+        {!isTv && (
+          <>
+            <FavouritesSection />
+            <CarSection />
+            <WatchSection />
+          </>
+        )}
         <TvSection />
       </Screen>
     </ServerScope>

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../common/error-messages';
 import { canControl } from '../../connection/connection-status';
 import type { ServerConnection } from '../../connection/server-connection';
 import { fetchDevices, type HubDevice } from '../../hub/devices';
 import { TV_MODEL_SUFFIX } from '../../hub/registration';
-import { useConnectionStatus } from '../../runtime/hooks';
+import { useConnection, useConnectionStatus } from '../../runtime/hooks';
 import { Button, ListRow, Section } from '../../ui';
 import { useHubQuery } from '../controls';
 
@@ -18,6 +19,7 @@ function describeTv({ model = '' }: HubDevice): string {
 }
 
 function TvRows(): ReactNode {
+  const { serverId } = useConnection();
   const status = useConnectionStatus();
   const { data: tvs, error, refetch } = useHubQuery(['tvs'], fetchTvs);
   if (tvs?.length === 0) {
@@ -32,7 +34,15 @@ function TvRows(): ReactNode {
     return <ListRow icon="cloud-off-outline" title="Your hub is offline" subtitle="Your TVs appear when it is back." />;
   }
   if (!canControl(status)) {
-    return <ListRow icon="account-lock-outline" title="You are signed out" subtitle="Sign in to see your TVs." />;
+    const openSignIn = (): void => router.push({ pathname: '/servers/sign-in', params: { serverId } });
+    return (
+      <ListRow
+        icon="account-lock-outline"
+        title="You are signed out"
+        subtitle="Sign in to see your TVs."
+        trailing={<Button variant="text" label="Sign in" onPress={openSignIn} />}
+      />
+    );
   }
   if (!error) return <ListRow icon="television" title="Checking…" subtitle="Asking your hub" />;
   return (

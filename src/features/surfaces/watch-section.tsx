@@ -12,7 +12,7 @@ import { describeWatchStatus } from './watch-status';
 function describeSensor(sensor: WatchSensor, setting: SensorSetting | undefined, nowMs: number): string {
   if (!setting?.isEnabled) return sensor.needsWatchPermission ? 'Asks for permission on the watch' : 'Not shared';
   if (!setting.latest) {
-    return sensor.needsWatchPermission ? 'Waiting. Open the watch app to allow it.' : 'Waiting for the watch';
+    return sensor.needsWatchPermission ? 'Open the watch app to allow it' : 'Open the watch app to start';
   }
   const sentText = setting.sent ? `sent ${formatSentTime(setting.sent.timeMs, nowMs)}` : 'not sent yet';
   return `${setting.latest.state} ${sensor.unit} · ${sentText}`;

@@ -85,3 +85,12 @@ test('a watch that missed a change of the switches is told again', async () => {
 
   await waitUntil(() => expect(watch.snapshot.get()?.sensorKeys).toEqual(['watch_heart_rate']));
 });
+
+test.each(['signOut', 'deleteServer'] as const)('%s clears the watch and stops its sensors', async (method) => {
+  const { phone, watch } = await startSharingHeartRate();
+  watch.emitMessage({ type: 'close' });
+
+  await phone.runtime.servers[method](phone.serverId);
+
+  await waitUntil(() => expect(watch.snapshot.get()).toMatchObject({ status: 'signedOut', items: [], sensorKeys: [] }));
+});

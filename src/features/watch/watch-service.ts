@@ -23,6 +23,7 @@ export class WatchService {
   private readonly document: Document<WatchSettings>;
   private readonly reporter: SensorReporter;
   private readonly host: SurfaceHost;
+  private signedInKey: string;
 
   constructor(
     private readonly core: Core,
@@ -40,6 +41,8 @@ export class WatchService {
       getSensorKeys: () => this.getSharedKeys(),
       onSensors: (message) => core.log.catchErrors('Reporting watch sensors', this.reportSensors(message)),
     });
+    this.signedInKey = this.getSignedInKey();
+    core.cleanups.add(core.serverRecords.subscribe(() => this.handleServerChange()));
   }
 
   /** Switching off also switches off every sensor, and tells the watch to delete its copy of the favourites. */
@@ -54,6 +57,19 @@ export class WatchService {
     const { deniedSensorKeys } = this.document.get();
     this.document.update({ deniedSensorKeys: deniedSensorKeys.filter((deniedKey) => deniedKey !== key) });
     this.host.sendSnapshot();
+  }
+
+  private getSignedInKey(): string {
+    const servers = this.core.serverRecords.get();
+    return servers.flatMap(({ id, authState }) => (authState === 'signedIn' ? id : [])).join();
+  }
+
+  /** A sign-out clears the watch's favourites and stops its sensors, and a sign-in restores both. */
+  private handleServerChange(): void {
+    const signedInKey = this.getSignedInKey();
+    if (signedInKey === this.signedInKey) return;
+    this.signedInKey = signedInKey;
+    if (this.document.get().isEnabled) this.host.sendSnapshot();
   }
 
   private getSharedKeys(): string[] {
