@@ -43,14 +43,15 @@ export function Button({
   isBusy,
   style,
 }: ButtonProps): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isTv } = useTheme();
   const { fill, text } = getButtonColors(variant, colors);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      // A disabled view loses the D-pad's focus.
+      disabled={isDisabled || (isBusy && !isTv)}
+      onPress={() => isBusy || onPress()}
       style={[
         styles.button,
         isLarge && styles.large,

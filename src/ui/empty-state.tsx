@@ -7,6 +7,9 @@ import type { Action } from './notice';
 import { Text } from './text';
 import { useTheme } from './theme';
 
+/** Leaves room for the text and the action in a TV's height of 540 dp. */
+const TV_ILLUSTRATION_SIZE = 140;
+
 /** Where each satellite sits, as a fraction of the illustration's size. */
 const SATELLITE_SLOTS: { tone: Tone; left: number; top: number }[] = [
   { tone: 'on', left: 0.06, top: 0.12 },
@@ -59,9 +62,10 @@ export interface EmptyStateProps extends IllustrationProps {
 
 /** Fills the free space of a screen. Also shows an error: its cause as `message`, and a way on as `action`. */
 export function EmptyState({ title, message, action, ...illustration }: EmptyStateProps): ReactNode {
+  const { isTv } = useTheme();
   return (
-    <View style={[styles.centered, styles.container]}>
-      <Illustration {...illustration} />
+    <View style={[styles.centered, styles.container, isTv && styles.tvContainer]}>
+      <Illustration {...illustration} size={isTv ? TV_ILLUSTRATION_SIZE : illustration.size} />
       <Text variant="headline" role="heading" isCentered style={styles.title}>
         {title}
       </Text>
@@ -76,6 +80,7 @@ export function EmptyState({ title, message, action, ...illustration }: EmptySta
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   container: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 24 },
+  tvContainer: { paddingVertical: 0 },
   ring: { position: 'absolute', borderWidth: 1 },
   satellite: { position: 'absolute' },
   title: { marginTop: 32 },

@@ -2,6 +2,7 @@ export * from './button';
 export * from './chip';
 export * from './dialogs';
 export * from './empty-state';
+export * from './focus';
 export * from './form-field';
 export * from './icon';
 export * from './keypad';

@@ -1,5 +1,4 @@
 import { createContext, Fragment, type ReactNode, use, useState } from 'react';
-import { Snackbar } from 'react-native-paper';
 import { getErrorMessage } from '../common/error-messages';
 import {
   type ConfirmOptions,
@@ -10,11 +9,7 @@ import {
   PromptSheet,
 } from './dialogs';
 import type { Action } from './notice';
-import { RADIUS } from './tokens';
-
-const SNACKBAR_DURATION_MS = 6_000;
-/** Keeps a snackbar above the tab bar or a screen's footer. */
-const SNACKBAR_OFFSET = 80;
+import { Snackbar } from './snackbar';
 
 /** Sheets and snackbars that any component can open. The object keeps its identity. */
 export interface Overlays {
@@ -92,15 +87,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       {snackbar && (
         <Snackbar
           key={snackbar.key}
-          visible
-          duration={SNACKBAR_DURATION_MS}
-          action={snackbar.action && { ...snackbar.action, contentStyle: { minHeight: 48 } }}
+          message={snackbar.message}
+          action={snackbar.action}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          wrapperStyle={{ bottom: SNACKBAR_OFFSET, maxWidth: 560, alignSelf: 'center' }}
-          style={{ borderRadius: RADIUS.field }}
-        >
-          {snackbar.message}
-        </Snackbar>
+        />
       )}
     </OverlayContext>
   );

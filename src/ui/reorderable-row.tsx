@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -29,14 +29,28 @@ export function ReorderableRow({ name, index, itemCount, onMove, children }: Reo
   const [rowHeight, setRowHeight] = useState(60);
   const offset = useSharedValue(0);
 
-  function dropAt(translationY: number): void {
+  /** True until the frame after a drag, since the release that ends it can also press the handle. */
+  const isDraggingRef = useRef(false);
+
+  function startDrag(): void {
+    isDraggingRef.current = true;
+  }
+
+  function endDrag(translationY: number, isCancelled: boolean): void {
+    requestAnimationFrame(() => {
+      isDraggingRef.current = false;
+    });
     const toIndex = Math.max(0, Math.min(itemCount - 1, index + Math.round(translationY / rowHeight)));
-    if (toIndex !== index) onMove(index, toIndex);
+    if (!isCancelled && toIndex !== index) onMove(index, toIndex);
   }
 
   const drag = usePanGesture({
     testID: `drag-${name}`,
     activeOffsetY: [-4, 4],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(startDrag);
+    },
     onUpdate: ({ translationY }) => {
       'worklet';
       offset.set(translationY);
@@ -44,7 +58,7 @@ export function ReorderableRow({ name, index, itemCount, onMove, children }: Reo
     onDeactivate: ({ translationY, canceled }) => {
       'worklet';
       offset.set(0);
-      if (!canceled) scheduleOnRN(dropAt, translationY);
+      scheduleOnRN(endDrag, translationY, canceled);
     },
   });
 
@@ -55,6 +69,7 @@ export function ReorderableRow({ name, index, itemCount, onMove, children }: Reo
   }));
 
   function showMoves(): void {
+    if (isDraggingRef.current) return;
     const isFirst = index === 0;
     const isLast = index === itemCount - 1;
     showMenu(name, [

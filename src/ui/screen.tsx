@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { FocusGroup, FocusScopeProvider } from './focus';
+import { useLayout } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
@@ -49,34 +51,42 @@ export function AppBar({ title, subtitle, kind = 'stack', actions, onBack = navi
 export interface ScreenProps extends AppBarProps {
   /** False when `children` scroll by themselves, as a list does. They then get no padding. */
   isScrollable?: boolean;
+  /** Lifts the limit on the width, for a grid. */
+  isFullWidth?: boolean;
   /** Stays above the keyboard and the system bar. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A page with an app bar, clear of the system bars and the keyboard. */
-export function Screen({ isScrollable = true, footer, children, ...appBar }: ScreenProps): ReactNode {
+export function Screen({ isScrollable = true, isFullWidth, footer, children, ...appBar }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasRail } = useLayout();
+  const isTab = appBar.kind === 'tab';
+  // The rail covers the left inset, and the bottom bar the bottom one.
   const safeArea = {
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft: isTab && hasRail ? 0 : insets.left,
     paddingRight: insets.right,
-    // The tab bar covers the bottom inset.
-    paddingBottom: appBar.kind === 'tab' ? 0 : insets.bottom,
+    paddingBottom: isTab && !hasRail ? 0 : insets.bottom,
   };
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.page }]}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.column]}>
-        <AppBar {...appBar} />
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !isFullWidth && styles.column]}>
+        <FocusScopeProvider>
+          <FocusGroup priority="fallback">
+            <AppBar {...appBar} />
+          </FocusGroup>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </FocusScopeProvider>
       </KeyboardAvoidingView>
     </View>
   );

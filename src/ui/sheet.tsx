@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { FocusGroup, FocusScopeProvider } from './focus';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { DURATION_MS, SPACING } from './tokens';
@@ -18,36 +19,49 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet, open while mounted. Android's back button dismisses it. */
+/** A modal bottom sheet, or a centred dialog on a TV, open while mounted. Android's back button dismisses it. */
 export function Sheet({ title, onDismiss, isTall, isPadded = true, children }: SheetProps): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isTv } = useTheme();
   const insets = useSafeAreaInsets();
-  const surface = { backgroundColor: isTall ? colors.page : colors.card, paddingBottom: insets.bottom };
+  const surface = { backgroundColor: isTall ? colors.page : colors.card, paddingBottom: isTv ? 0 : insets.bottom };
+  const placement = isTv ? [styles.tvFrame, { marginVertical: insets.top }] : { marginTop: insets.top + 32 };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
-        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { marginTop: insets.top + 32 }]}>
+        {/* On Android, `accessible` alone makes a view focusable. */}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, placement]}>
           <Animated.View
             entering={FadeInDown.duration(DURATION_MS.sheet)}
-            style={[styles.sheet, isTall && styles.fill, surface, outline]}
+            style={[styles.sheet, isTv && styles.tvSheet, isTall && styles.fill, surface, outline]}
           >
-            <View style={styles.header}>
-              <Text variant="appBar" role="heading" style={styles.fill}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" color={colors.secondaryText} onPress={onDismiss} />
-            </View>
-            {isTall ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={isPadded ? styles.content : styles.rows}
-              >
-                {children}
-              </ScrollView>
-            )}
+            <FocusScopeProvider>
+              <View style={styles.header}>
+                <Text variant="appBar" role="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <FocusGroup priority="fallback">
+                  <IconButton icon="close" label="Close" color={colors.secondaryText} onPress={onDismiss} />
+                </FocusGroup>
+              </View>
+              {isTall ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={isPadded ? styles.content : styles.rows}
+                >
+                  {children}
+                </ScrollView>
+              )}
+            </FocusScopeProvider>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -59,6 +73,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   sheet: { width: '100%', maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  tvFrame: { justifyContent: 'center' },
+  tvSheet: { borderRadius: 28, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from './theme';
-import { DURATION_MS, MIN_TARGET_SIZE, RADIUS } from './tokens';
+import { type ColorPair, DURATION_MS, MIN_TARGET_SIZE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
 
-/** The Material 3 switch graphic, for a control that is itself the switch. */
-export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
+/** The Material 3 switch graphic, for a control that is itself the switch. `onColors` replaces the primary colours. */
+export function SwitchIndicator({ isOn, onColors }: { isOn: boolean; onColors?: ColorPair }): ReactNode {
   const { colors } = useTheme();
+  const { fill, text } = onColors ?? { fill: colors.primary, text: colors.onPrimary };
   const thumbPosition = useAnimatedStyle(() => {
     const timing = { duration: DURATION_MS.change };
     return {
@@ -15,13 +16,11 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
     };
   });
   const trackColors = isOn
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    ? { backgroundColor: fill, borderColor: fill }
     : { backgroundColor: colors.raised, borderColor: colors.secondaryText };
   return (
     <View style={[styles.track, trackColors]}>
-      <Animated.View
-        style={[styles.thumb, { backgroundColor: isOn ? colors.onPrimary : colors.secondaryText }, thumbPosition]}
-      />
+      <Animated.View style={[styles.thumb, { backgroundColor: isOn ? text : colors.secondaryText }, thumbPosition]} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput as NativeTextInput, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { IconButton } from './button';
+import { FocusRing, useTvFocus } from './focus';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -33,8 +34,9 @@ export interface TextFieldProps extends InputProps {
 }
 
 /** A labelled input for use on a `Surface` or in a `Sheet`. */
-export function TextField({ label, hint, error, isDisabled, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, isDisabled, onBlur, ...inputProps }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const focus = useTvFocus({ canRequest: false, hasAutoFocus: inputProps.autoFocus });
   return (
     <View style={styles.field}>
       <TextInput
@@ -44,7 +46,12 @@ export function TextField({ label, hint, error, isDisabled, ...inputProps }: Tex
         aria-label={label}
         error={!!error}
         disabled={isDisabled}
-        outlineStyle={styles.outline}
+        onFocus={focus.onFocus}
+        onBlur={(event) => {
+          focus.onBlur();
+          onBlur?.(event);
+        }}
+        outlineStyle={[styles.outline, focus.isFocused && [styles.focusedOutline, { borderColor: colors.text }]]}
       />
       {!!(error ?? hint) && (
         <Text
@@ -69,6 +76,7 @@ export interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
   const { colors, outline } = useTheme();
+  const focus = useTvFocus({ canRequest: false, hasAutoFocus: autoFocus });
   return (
     <View style={[styles.search, { backgroundColor: colors.raised }, outline]}>
       <Icon name="magnify" color={colors.secondaryText} />
@@ -79,6 +87,8 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
+        onFocus={focus.onFocus}
+        onBlur={focus.onBlur}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
@@ -87,6 +97,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
       {value !== '' && (
         <IconButton icon="close" label="Clear search" color={colors.secondaryText} onPress={() => onChangeText('')} />
       )}
+      {focus.isFocused && <FocusRing shape={styles.search} />}
     </View>
   );
 }
@@ -94,6 +105,8 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
 const styles = StyleSheet.create({
   field: { gap: 4 },
   outline: { borderRadius: RADIUS.field },
+  // Paper's floating label covers no wider border.
+  focusedOutline: { borderWidth: 2.5 },
   hint: { paddingHorizontal: 16 },
   search: { flexDirection: 'row', alignItems: 'center', paddingStart: 16, gap: 10, borderRadius: RADIUS.pill },
   searchInput: {

@@ -1,5 +1,6 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type HostInstance, type ViewStyle } from 'react-native';
+import { FocusRing, useTvFocus } from './focus';
 import { useTheme } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -8,24 +9,32 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<HostInstance>;
 }
 
-/** The base of every control: a button role, pressed feedback, and the focus ring on a TV. */
-export function Touchable({ style, onFocus, onBlur, ...props }: TouchableProps): ReactNode {
-  const { colors, isTv } = useTheme();
-  const [isFocused, setFocused] = useState(false);
-  const focusRing: ViewStyle = { outlineStyle: 'solid', outlineWidth: 3, outlineOffset: -3, outlineColor: colors.text };
+function BaseTouchable({ style, ...props }: TouchableProps): ReactNode {
+  return <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && { opacity: 0.7 }]} />;
+}
+
+function TvTouchable({ onFocus, onBlur, children, ...props }: TouchableProps): ReactNode {
+  const focus = useTvFocus({ canRequest: !props.disabled && props.focusable !== false });
   return (
-    <Pressable
-      role="button"
+    <BaseTouchable
       {...props}
+      hasTVPreferredFocus={focus.isRequested}
       onFocus={(event) => {
-        setFocused(isTv);
+        focus.onFocus();
         onFocus?.(event);
       }}
       onBlur={(event) => {
-        setFocused(false);
+        focus.onBlur();
         onBlur?.(event);
       }}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, isFocused && focusRing]}
-    />
+    >
+      {children}
+      {focus.isFocused && <FocusRing shape={props.style} />}
+    </BaseTouchable>
   );
+}
+
+/** The base of every control: a button role, pressed feedback, and on a TV the first focus and the focus ring. */
+export function Touchable(props: TouchableProps): ReactNode {
+  return useTheme().isTv ? <TvTouchable {...props} /> : <BaseTouchable {...props} />;
 }
