@@ -1,1 +1,7 @@
-export { DashboardScreen as default } from '../../features/dashboards/dashboard-screen';
+import type { ReactNode } from 'react';
+import { DashboardScreen } from '../../features/dashboards/dashboard-screen';
+import { HomeScreen } from '../../features/tv/home-screen';
+
+export default function HomeRoute(): ReactNode {
+  return <HomeScreen dashboard={<DashboardScreen />} />;
+}

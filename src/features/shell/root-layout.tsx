@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getErrorMessage } from '../../common/error-messages';
@@ -9,6 +9,7 @@ import { useRuntime } from '../../runtime/context';
 import { useObservable, useSelector } from '../../runtime/hooks';
 import { OverlayProvider, ThemeProvider, useOverlays, useTheme } from '../../ui';
 import { AppLockGate } from '../settings';
+import { OverscanProvider } from '../tv';
 
 /** A failed request is not repeated: the hub can count it as a failed login, and screens offer Retry. */
 const QUERY_DEFAULTS = { queries: { retry: false, networkMode: 'always' } } as const;
@@ -39,16 +40,20 @@ export function RootLayout(): ReactNode {
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
+  const { isTv } = platform.device.info;
+  const InsetProvider = isTv ? OverscanProvider : Fragment;
   const isDark = theme === 'dark' || (theme !== 'light' && isSystemDark);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <ThemeProvider isDark={isDark} isHighContrast={theme === 'highContrast'} isTv={platform.device.info.isTv}>
+      <ThemeProvider isDark={isDark} isHighContrast={theme === 'highContrast'} isTv={isTv}>
         <QueryClientProvider client={queryClient}>
-          <AppLockGate>
-            <OverlayProvider>
-              <Navigator />
-            </OverlayProvider>
-          </AppLockGate>
+          <InsetProvider>
+            <AppLockGate>
+              <OverlayProvider>
+                <Navigator />
+              </OverlayProvider>
+            </AppLockGate>
+          </InsetProvider>
         </QueryClientProvider>
       </ThemeProvider>
     </GestureHandlerRootView>

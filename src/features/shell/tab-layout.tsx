@@ -29,7 +29,7 @@ function TabButton({ tab, isActive, badgeCount, onPress }: TabButtonProps): Reac
       aria-label={badgeCount > 0 ? `${tab.label}, ${badgeCount} unread` : tab.label}
       aria-selected={isActive}
       onPress={onPress}
-      style={[styles.tab, !hasRail && styles.barTab]}
+      style={[styles.tab, hasRail ? styles.railTab : styles.barTab]}
     >
       <View style={[styles.indicator, isActive && { backgroundColor: colors.primaryContainer, ...outline }]}>
         <Icon
@@ -103,8 +103,9 @@ export function TabLayout(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: 4 },
-  rail: { minWidth: 96, justifyContent: 'center' },
+  rail: { justifyContent: 'center' },
   tab: { alignItems: 'center', paddingVertical: 10, gap: 4, borderRadius: RADIUS.field },
+  railTab: { minWidth: 96 },
   barTab: { flexGrow: 1 },
   indicator: { width: 60, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
   badge: {

@@ -1,0 +1,84 @@
+import type { Page } from 'playwright-core';
+import type { Scene } from '../scene';
+
+const ENTITY_IDS = ['light.living_room_ceiling', 'lock.front_door', 'switch.coffee_maker', 'cover.garage_door'];
+
+async function addFavourites(page: Page): Promise<void> {
+  await page.evaluate((entityIds) => {
+    const { connections, favourites } = window.preview.runtime;
+    for (const { serverId } of connections.all.get()) for (const id of entityIds) favourites.add(serverId, id);
+  }, ENTITY_IDS);
+  await page.reload();
+  await page.getByRole('heading', { name: 'Areas' }).waitFor();
+}
+
+async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).press('Enter');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'tv-home',
+    isTv: true,
+    async run({ page, hub, capture }) {
+      await page.getByRole('heading', { name: 'Areas' }).waitFor();
+      await capture('tv-home-no-favourites');
+      await addFavourites(page);
+      await capture('tv-home');
+
+      for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown']) await page.keyboard.press(key);
+      await capture('tv-home-cameras');
+      await pressButton(page, /^Living room, \d/);
+      await page.getByRole('heading', { name: 'Living room' }).waitFor();
+      await capture('tv-home-area');
+      await pressButton(page, 'Details of Ceiling');
+      await page.getByRole('button', { name: 'Increase brightness' }).waitFor();
+      await capture('tv-home-detail');
+
+      await pressButton(page, 'Back');
+      await page.getByRole('heading', { name: 'Living room' }).waitFor();
+      await pressButton(page, 'Back');
+      await hub.stop();
+      await page.getByText('Offline – showing last known state').scrollIntoViewIfNeeded();
+      await capture('tv-home-offline');
+    },
+  },
+  {
+    name: 'tv-onboarding',
+    isTv: true,
+    user: 'nobody',
+    async run({ page, capture }) {
+      await capture('tv-onboarding-1-start');
+      await pressButton(page, 'Add server');
+      await page.getByRole('button', { name: /^Home, http/ }).waitFor();
+      await capture('tv-onboarding-2-server');
+      await pressButton(page, /^Home, http/);
+      await page.getByLabel('Username').fill('admin');
+      await page.getByLabel('Password').fill('admin');
+      await capture('tv-onboarding-3-sign-in');
+      await pressButton(page, 'Log in');
+      await page.getByLabel('Device name').waitFor();
+      await capture('tv-onboarding-4-name');
+      await pressButton(page, 'Register');
+      await page.getByRole('button', { name: 'Not now' }).waitFor();
+      await capture('tv-onboarding-5-alerts');
+    },
+  },
+  {
+    name: 'tv-tabs',
+    isTv: true,
+    async run({ page, navigate, capture }) {
+      for (const name of ['Automations', 'Assist', 'Inbox', 'Settings']) {
+        await page.getByRole('tab', { name }).press('Enter');
+        await page.getByRole('heading', { name, exact: true }).waitFor();
+        await capture(`tv-tabs-${name.toLowerCase()}`);
+      }
+      await navigate('/favourites');
+      await page.getByText('No favourites').waitFor();
+      await capture('tv-tabs-favourites');
+      await pressButton(page, 'Add favourite');
+      await page.getByLabel('Search devices').fill('light');
+      await capture('tv-tabs-picker');
+    },
+  },
+];

@@ -1,0 +1,1 @@
+export { OverscanProvider } from './overscan-provider';

@@ -1,0 +1,74 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../../../test/support/render-app';
+import { startFakeHub, startPhone } from '../../../test/support/test-phone';
+import { waitUntil } from '../../../test/support/wait-until';
+
+async function startTv() {
+  const hub = await startFakeHub();
+  const tv = await startPhone(hub, 'admin', { deviceInfo: { isTv: true } });
+  return { hub, tv };
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('the first favourite requests the focus', async () => {
+  const { tv } = await startTv();
+  for (const entityId of ['switch.coffee_maker', 'lock.front_door']) tv.runtime.favourites.add(tv.serverId, entityId);
+
+  await renderApp(tv);
+
+  expect(await screen.findByRole('button', { name: /^Coffee maker,/ })).toHaveProp('hasTVPreferredFocus', true);
+  expect(screen.getByRole('button', { name: /^Front door,/ })).toHaveProp('hasTVPreferredFocus', false);
+});
+
+test('an area lists its devices as toggles', async () => {
+  const { hub, tv } = await startTv();
+  hub.setState('switch.coffee_maker', 'off');
+  await renderApp(tv);
+
+  await pressButton(/^Kitchen, \d/);
+  await pressButton('Coffee maker, Off');
+
+  await waitUntil(() => expect(hub.getState('switch.coffee_maker')?.state).toBe('on'));
+});
+
+test("an area's card counts the lights that are on", async () => {
+  const { hub, tv } = await startTv();
+  await renderApp(tv);
+
+  hub.setState('light.living_room_ceiling', 'on');
+  hub.setState('light.living_room_floor_lamp', 'on');
+
+  expect(await screen.findByRole('button', { name: 'Living room, 2 lights on' })).toBeOnTheScreen();
+});
+
+test('a camera opens its details', async () => {
+  const { tv } = await startTv();
+  await renderApp(tv);
+
+  await pressButton(/^Doorbell,/);
+
+  expect(await screen.findByRole('heading', { name: 'Doorbell' })).toBeOnTheScreen();
+});
+
+test('offline, a favourite opens its details instead of toggling', async () => {
+  const { hub, tv } = await startTv();
+  tv.runtime.favourites.add(tv.serverId, 'switch.coffee_maker');
+  await renderApp(tv);
+  await hub.stop();
+  await screen.findByText('Offline – showing last known state');
+
+  await pressButton(/^Coffee maker,/);
+
+  expect(await screen.findByRole('heading', { name: 'Coffee maker' })).toBeOnTheScreen();
+});
+
+test('an unknown area has an empty state', async () => {
+  const { tv } = await startTv();
+
+  await renderApp(tv, '/area?sectionId=area/attic');
+
+  expect(await screen.findByText('Nothing in this area')).toBeOnTheScreen();
+});
