@@ -53,7 +53,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
-    ['expo-location', { isAndroidBackgroundLocationEnabled: true }],
+    ['expo-location', { isAndroidBackgroundLocationEnabled: true, isAndroidForegroundServiceEnabled: false }],
     // Its backup rules would include every other SharedPreferences file. with-backup-exclusion replaces them.
     ['expo-secure-store', { configureAndroidBackup: false }],
     'expo-background-task',

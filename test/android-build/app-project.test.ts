@@ -67,6 +67,10 @@ describe('permissions', () => {
     },
   );
 
+  test('omits the permission of a location foreground service, which the app never starts', () => {
+    expect(getPermissions(manifest)).not.toContain('android.permission.FOREGROUND_SERVICE_LOCATION');
+  });
+
   test('has no background audio service', () => {
     expect(getElementNames(manifest, 'service').filter((name) => name.startsWith('expo.modules.audio'))).toEqual([]);
   });

@@ -8,6 +8,8 @@ import { prebuildAndroid } from './prebuild';
 interface GradleProject {
   name: string;
   sourceDir: string;
+  /** The classes that implement Expo's `Package`. */
+  packages?: string[];
 }
 
 function runAutolinking<Result>(command: string): Result {
@@ -36,6 +38,20 @@ describe('companion-core', () => {
     expect(linkedProjects.map(({ name }) => name)).toContain('companion-core');
   });
 
+  test('registers the listener that keeps a link to a recreated MainActivity', () => {
+    const project = linkedProjects.find(({ name }) => name === 'companion-core');
+
+    expect(project?.packages).toEqual(['app.hearth.companion.core.LatestIntentPackage']);
+  });
+
+  test('draws icons from a font that the app bundles', () => {
+    const sourcePath = 'modules/companion-core/android/src/main/java/app/hearth/companion/core/IconFont.kt';
+
+    const [assetPath] = /fonts\/.+\.ttf/.exec(readFileSync(path.join(PROJECT_ROOT, sourcePath), 'utf8')) ?? [];
+
+    expect(prebuildAndroid().hasFile(`app/src/main/assets/${assetPath}`)).toBe(true);
+  });
+
   test('declares the permissions of its network monitor and wake locks', async () => {
     expect(getPermissions(await readModuleManifest('companion-core'))).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
@@ -58,6 +74,16 @@ describe('companion-core', () => {
     const rules = readFileSync(path.join(PROJECT_ROOT, 'modules/companion-core/android/proguard-rules.pro'), 'utf8');
     expect(rules).toContain(`-keep class ${loader.attributes['android:value']} `);
   });
+
+  test('keeps the class names from which Expo derives error codes from R8', () => {
+    const rules = readFileSync(path.join(PROJECT_ROOT, 'modules/companion-core/android/proguard-rules.pro'), 'utf8');
+
+    expect(rules).toContain('-keepnames class * extends expo.modules.kotlin.exception.CodedException');
+  });
+});
+
+test('links companion-assist, which has resources and an Activity but no Expo module', () => {
+  expect(linkedProjects.map(({ name }) => name)).toContain('companion-assist');
 });
 
 test('neither the app nor a linked library declares a camera or Bluetooth permission', async () => {
