@@ -26,7 +26,7 @@ export function showPredictions(
 
 function hasChanged(entities: EntityStore, before: EntityState, getValue: (entity: EntityState) => unknown): boolean {
   const after = entities.getReported(before.entityId);
-  return after !== undefined && getValue(after) !== getValue(before);
+  return after !== undefined && after.state !== 'unavailable' && getValue(after) !== getValue(before);
 }
 
 /**

@@ -8,8 +8,12 @@ const FOREGROUND_TIMING = { intervalMs: 4_000, timeoutMs: 5_000 };
 /** Ten pings an hour. */
 const BACKGROUND_TIMING = { intervalMs: 360_000, timeoutMs: 10_000 };
 
-/** Detects a half-open socket, which `HubSocket.ping` then closes. */
-export function startHeartbeat({ platform, log }: ConnectionContext, socket: HubSocket): Unsubscribe {
+/** Detects a half-open socket, which `HubSocket.ping` then closes. The first ping waits `extraDelayMs` longer. */
+export function startHeartbeat(
+  { platform, log }: ConnectionContext,
+  socket: HubSocket,
+  extraDelayMs: number,
+): Unsubscribe {
   const timer = new Timer(platform.scheduler);
   const getTiming = (): typeof FOREGROUND_TIMING =>
     platform.isForeground.get() ? FOREGROUND_TIMING : BACKGROUND_TIMING;
@@ -23,7 +27,7 @@ export function startHeartbeat({ platform, log }: ConnectionContext, socket: Hub
     log.catchErrors('Heartbeat', socket.ping(getTiming().timeoutMs));
   }
 
-  schedulePing();
+  timer.start(getTiming().intervalMs + extraDelayMs, sendPing);
   const unsubscribe = platform.isForeground.subscribe(() =>
     platform.isForeground.get() ? sendPing() : schedulePing(),
   );

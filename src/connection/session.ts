@@ -89,12 +89,14 @@ export class Session {
     const { context, entities, home } = this.dependencies;
     const { filter, socket } = this;
     const { isHubRunning } = this.progress.get();
+    const startTimeMs = context.platform.scheduler.getTimeMs();
     this.syncCleanups.run();
     this.updateProgress({ hasAllStates: false, hasLiveRegistry: false });
 
     const onSnapshot = (): void => {
-      // Pings start only now, since a pong would wait behind a large snapshot.
-      if (!this.progress.get().isReady) this.cleanups.add(startHeartbeat(context, socket));
+      // A pong waits behind the snapshot, and then behind the registries, which can take as long again.
+      const snapshotDurationMs = context.platform.scheduler.getTimeMs() - startTimeMs;
+      if (!this.progress.get().isReady) this.cleanups.add(startHeartbeat(context, socket, snapshotDurationMs));
       this.snapshotTimer.cancel();
       this.updateProgress({ isReady: true, hasAllStates: filter === 'all' && isHubRunning });
     };

@@ -32,8 +32,9 @@ async function requestGrant(
   throw createStatusError('POST /auth/token', response);
 }
 
-function getExpiry(platform: HubPlatform, expiresInSeconds: number): number {
-  return platform.scheduler.getTimeMs() + expiresInSeconds * 1000;
+/** Counts from the request, because a suspended process can read the response much later. */
+function getExpiry(requestTimeMs: number, expiresInSeconds: number): number {
+  return requestTimeMs + expiresInSeconds * 1000;
 }
 
 export async function exchangeCode(
@@ -42,12 +43,13 @@ export async function exchangeCode(
   { code, clientId, codeVerifier }: { code: string; clientId: string; codeVerifier: string | null },
 ): Promise<Tokens> {
   const form = { grant_type: 'authorization_code', code, client_id: clientId };
+  const requestTimeMs = platform.scheduler.getTimeMs();
   const body = await requestGrant(platform, address, codeVerifier ? { ...form, code_verifier: codeVerifier } : form);
   const grant = parseResponse(tokenPairSchema, body, 'POST /auth/token');
   return {
     accessToken: grant.access_token,
     refreshToken: grant.refresh_token,
-    tokenExpiry: getExpiry(platform, grant.expires_in),
+    tokenExpiry: getExpiry(requestTimeMs, grant.expires_in),
   };
 }
 
@@ -58,9 +60,10 @@ export async function refreshTokens(
   { refreshToken, clientId, signal }: { refreshToken: string; clientId: string; signal?: AbortSignal },
 ): Promise<Tokens> {
   const form = { grant_type: 'refresh_token', refresh_token: refreshToken, client_id: clientId };
+  const requestTimeMs = platform.scheduler.getTimeMs();
   const body = await requestGrant(platform, address, form, signal);
   const grant = parseResponse(accessTokenSchema, body, 'POST /auth/token');
-  return { accessToken: grant.access_token, refreshToken, tokenExpiry: getExpiry(platform, grant.expires_in) };
+  return { accessToken: grant.access_token, refreshToken, tokenExpiry: getExpiry(requestTimeMs, grant.expires_in) };
 }
 
 export async function revokeToken(platform: HubPlatform, address: HubAddress, refreshToken: string): Promise<void> {

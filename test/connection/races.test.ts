@@ -115,6 +115,22 @@ describe('a refresh', () => {
     expect(runtime.serverRecords.getById(serverId).authState).toBe('signedIn');
   });
 
+  test('whose response a suspended process reads late does not extend the life of the token', async () => {
+    const world = await startIdle();
+    const { clock, process, runtime, serverId } = world;
+    await expireSavedToken(world);
+    void getRejection(world.connection.sendRest({ path: '/api/' }));
+    await runUntilRequested(world, '/auth/token');
+    const requestTimeMs = clock.scheduler.getTimeMs();
+
+    process.suspend();
+    await clock.runFor(600_000);
+    process.resume();
+    await clock.runFor(1_000);
+
+    expect((await runtime.credentials.get(serverId)).tokens.tokenExpiry).toBe(requestTimeMs + 1_800_000);
+  });
+
   test('connects although a full disk keeps its token from being saved', async () => {
     const world = await startIdle();
     await expireSavedToken(world);
@@ -151,6 +167,20 @@ describe('the socket', () => {
     await world.clock.runFor(1_000);
 
     expect(world.hub.connections.size).toBe(1);
+  });
+
+  test('survives registries that take 11 s after a snapshot that took 12 s', async () => {
+    const world = await startIdle();
+    world.network.getTransferTimeMs = (frame) => {
+      if (frame.includes('"lc"')) return 12_000;
+      return frame.includes('entity_categories') ? 11_000 : 0;
+    };
+
+    world.connection.reconnect();
+    await world.clock.runFor(40_000);
+
+    expect(listRequests(world, '/api/websocket')).toHaveLength(1);
+    expect(world.connection.session.get().progress.get().hasLiveRegistry).toBe(true);
   });
 
   test('stays held when another holder releases it twice', async () => {
@@ -239,6 +269,17 @@ describe('a service call', () => {
     await clock.runUntilSettled(runtime.actions.executeAction({ serverId, source: 'widget', call }));
 
     expect(listRequests(world, 'call_service')).toEqual([]);
+  });
+
+  test('fails when it gets no result and its device becomes unavailable', async () => {
+    const { clock, hub, runtime, serverId } = await startIdle();
+    hub.faults.serviceCallMode = 'hang';
+    const result = runtime.actions.executeAction({ serverId, source: 'app', entityId: 'switch.a' });
+    await clock.runFor(100);
+
+    hub.states.set('switch.a', 'unavailable', {});
+
+    expect(await clock.runUntilSettled(result)).toMatchObject({ error: { code: 'callUnconfirmed' } });
   });
 
   test('confirms in the app when it opens a cover group that holds a garage door', async () => {

@@ -31,6 +31,8 @@ export class Network implements Transport {
   isLosingPackets = false;
   /** Replaces the random latency of an HTTP response. */
   getResponseDelayMs: (request: Request) => number | undefined = () => undefined;
+  /** How long a frame to the phone occupies its socket. */
+  getTransferTimeMs: (frame: string) => number = () => 0;
   /** The path of each request or socket that carried a token over http to a host that had passed no challenge. */
   readonly unverifiedTokenPaths: string[] = [];
   private internalRoute: InternalRoute = 'hub';
@@ -92,7 +94,8 @@ export class Network implements Transport {
         this.links.delete(link);
         if (!isClosed) handlers.onClose();
       });
-    const sendText = (text: string): void => sendToPhone(() => isClosed || handlers.onMessage(text));
+    const sendText = (text: string): void =>
+      sendToPhone(() => isClosed || handlers.onMessage(text), this.getTransferTimeMs(text));
 
     sendToHost(() => {
       const host = this.findHost(url);
@@ -138,11 +141,11 @@ export class Network implements Transport {
   }
 
   /** One direction of a socket. It delivers in order. */
-  private createChannel(link: Link): (deliver: () => void) => void {
+  private createChannel(link: Link): (deliver: () => void, transferTimeMs?: number) => void {
     let lastArrivalMs = 0;
-    return (deliver) => {
+    return (deliver, transferTimeMs = 0) => {
       const nowMs = this.scheduler.getTimeMs();
-      lastArrivalMs = Math.max(lastArrivalMs, nowMs + this.getLatencyMs());
+      lastArrivalMs = Math.max(lastArrivalMs, nowMs + this.getLatencyMs()) + transferTimeMs;
       this.scheduler.schedule(lastArrivalMs - nowMs, () => {
         if (this.isLosingPackets) this.makeHalfOpen(link);
         if (!link.isHalfOpen) deliver();
