@@ -44,6 +44,15 @@ test("the watch app has the phone's application id and its own version code", ()
   expect(properties).toMatch(/^companion\.wear\.versionCode=1\d{6}$/m);
 });
 
+// With AGP's built-in Kotlin, the Kotlin plugin in wear/build.gradle fails and `java.srcDir` compiles no Kotlin.
+test("the generated project does not use AGP's built-in Kotlin", () => {
+  expect(prebuildAndroid().readFile('gradle.properties')).toMatch(/^android\.builtInKotlin=false$/m);
+});
+
+test('the keystore that signs the watch app is generated', () => {
+  expect(prebuildAndroid().hasFile('app/debug.keystore')).toBe(true);
+});
+
 test('the car service is in the IOT category', async () => {
   const service = getElement(await readModuleManifest('companion-car'), 'service');
 

@@ -12,8 +12,11 @@
     android:strokeColor="@color/raised"
     android:strokeLineCap="round" />
   <path
-    android:pathData="M68,46 H124 M68,96 H124 M68,146 H124"
+    android:pathData="M82,46 H128 M82,96 H128 M82,146 H128"
     android:strokeWidth="6"
     android:strokeColor="@color/primary"
     android:strokeLineCap="round" />
+  <path
+    android:fillColor="@color/primary"
+    android:pathData="M52,46 a9,9 0 1,0 18,0 a9,9 0 1,0 -18,0 M52,96 a9,9 0 1,0 18,0 a9,9 0 1,0 -18,0 M52,146 a9,9 0 1,0 18,0 a9,9 0 1,0 -18,0" />
 </vector>
