@@ -14,7 +14,7 @@ import { Cache } from '../storage/cache';
 import type { Collection } from '../storage/collection';
 import type { Document } from '../storage/document';
 import { openPreferences, type Preferences } from '../storage/preferences';
-import { RecordStore } from '../storage/record-store';
+import { openRecordStore, type RecordStore } from '../storage/record-store';
 
 /** What every feature's service is built on. */
 export interface Core extends ConnectionContext {
@@ -38,7 +38,7 @@ export function createCore(platform: Platform): Core {
     log.addError('The cache', error);
     cacheError.set(error);
   });
-  const records = new RecordStore(platform.databases.open('records'));
+  const records = openRecordStore(platform.databases);
   const preferences = openPreferences(records);
   const bindings = records.openCollection('bindings', bindingSchema);
   const serverRecords = records.openCollection('servers', serverSchema);
