@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type Direction, findNextRectIndex, isHorizontal } from './focus-finder';
 import { readFocusProps } from './focus-props';
 import { findTopModal, isScroller, listControls, listTextScrollers } from './focusables';
@@ -100,7 +101,7 @@ export function startFocusSearch(root: Document): void {
 
   function handleKeyDown(event: KeyboardEvent): void {
     // A modal handles Escape by itself, on keyup.
-    if (event.key === 'Escape' && !findTopModal(root)) return root.defaultView?.history.back();
+    if (event.key === 'Escape' && !findTopModal(root) && router.canGoBack()) return router.back();
     syncFocus();
     const source = root.activeElement;
     if (!(source instanceof HTMLElement)) return;

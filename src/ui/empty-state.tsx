@@ -58,14 +58,18 @@ export interface EmptyStateProps extends IllustrationProps {
   title: string;
   message: string;
   action?: Action & { icon?: string };
+  /** Leaves the illustration out on a TV, for a screen whose controls need the height. */
+  isCompactOnTv?: boolean;
 }
 
 /** Fills the free space of a screen. Also shows an error: its cause as `message`, and a way on as `action`. */
-export function EmptyState({ title, message, action, ...illustration }: EmptyStateProps): ReactNode {
+export function EmptyState({ title, message, action, isCompactOnTv, ...illustration }: EmptyStateProps): ReactNode {
   const { isTv } = useTheme();
   return (
     <View style={[styles.centered, styles.container, isTv && styles.tvContainer]}>
-      <Illustration {...illustration} size={isTv ? TV_ILLUSTRATION_SIZE : illustration.size} />
+      {!(isTv && isCompactOnTv) && (
+        <Illustration {...illustration} size={isTv ? TV_ILLUSTRATION_SIZE : illustration.size} />
+      )}
       <Text variant="headline" role="heading" isCentered style={styles.title}>
         {title}
       </Text>

@@ -21,12 +21,9 @@ interface SnackbarProps {
 
 /** Paper's own action has no focus ring. */
 function TvContent({ message, action, onDismiss }: SnackbarProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <View style={styles.tvContent}>
-      <Text color={colors.page} style={styles.tvMessage}>
-        {message}
-      </Text>
+      <Text style={styles.tvMessage}>{message}</Text>
       {action && (
         <Button
           variant="tonal"
@@ -43,7 +40,7 @@ function TvContent({ message, action, onDismiss }: SnackbarProps): ReactNode {
 
 export function Snackbar(props: SnackbarProps): ReactNode {
   const { message, action, onDismiss } = props;
-  const { isTv } = useTheme();
+  const { colors, outline, isTv } = useTheme();
   return (
     <PaperSnackbar
       visible
@@ -51,7 +48,8 @@ export function Snackbar(props: SnackbarProps): ReactNode {
       action={action && !isTv ? { ...action, contentStyle: { minHeight: MIN_TARGET_SIZE } } : undefined}
       onDismiss={onDismiss}
       wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
+      // The focus ring has the colour of the inverse surface.
+      style={[styles.snackbar, isTv && [{ backgroundColor: colors.raised }, outline]]}
     >
       {isTv ? <TvContent {...props} /> : message}
     </PaperSnackbar>

@@ -53,6 +53,20 @@ describe('SignInView', () => {
     expect(getProps('WebView')).toMatchObject({ incognito: true, source: { uri: AUTHORIZE_URL, headers: HEADERS } });
   });
 
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with isTV=%s, a loaded page requests the focus %i times', async (isTv, expectedCount) => {
+    jest.spyOn(require('react-native').Platform, 'isTV', 'get').mockReturnValue(isTv);
+    await renderSignInView();
+    const requestFocus = jest.fn();
+    getProps('WebView').ref.current = { requestFocus };
+
+    getProps('WebView').onLoad();
+
+    expect(requestFocus).toHaveBeenCalledTimes(expectedCount);
+  });
+
   test('cancels and reports the redirect', async () => {
     const { onRedirect } = await renderSignInView();
 

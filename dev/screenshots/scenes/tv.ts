@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { SAMPLE_ALERTS } from '../../panel/sample-alerts';
 import type { Scene } from '../scene';
 
 const ENTITY_IDS = ['light.living_room_ceiling', 'lock.front_door', 'switch.coffee_maker', 'cover.garage_door'];
@@ -41,6 +42,32 @@ export const scenes: Scene[] = [
       await hub.stop();
       await page.getByText('Offline – showing last known state').scrollIntoViewIfNeeded();
       await capture('tv-home-offline');
+    },
+  },
+  {
+    name: 'tv-dialogs',
+    isTv: true,
+    async run({ page, hub, navigate, capture }) {
+      await navigate('/entity/alarm_control_panel.home');
+      await pressButton(page, 'Disarm');
+      await page.getByText('Enter the code').waitFor();
+      await capture('tv-dialogs-keypad');
+      await pressButton(page, 'Cancel');
+
+      await navigate('/alerts');
+      await page.getByRole('switch', { name: /^Alerts/ }).press('Enter');
+      await page.getByText('Listening for alerts').waitFor();
+      await hub.sendNotification(SAMPLE_ALERTS.Leak);
+      await page.getByText('Leak detected').waitFor();
+      await capture('tv-dialogs-alert');
+      await pressButton(page, 'Dismiss');
+
+      await navigate('/entity/camera.doorbell');
+      await page.getByRole('button', { name: 'Watch live' }).waitFor();
+      await capture('tv-dialogs-camera');
+      await pressButton(page, 'Add to favourites');
+      await page.getByRole('button', { name: 'View' }).focus();
+      await capture('tv-dialogs-snackbar');
     },
   },
   {

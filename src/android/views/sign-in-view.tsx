@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import type { SignInViewProps } from '../../platform/views';
@@ -22,6 +23,7 @@ function isSameDocument(first: URL | undefined, second: URL): boolean {
 
 export function SignInView({ authorizeUrl, redirectUri, headers, onRedirect, onError }: SignInViewProps): ReactElement {
   const [navigation, setNavigation] = useState({ authorizeUrl, url: authorizeUrl });
+  const webViewRef = useRef<WebView>(null);
   const reportedUrl = useRef<string>(undefined);
 
   const sourceUrl = navigation.authorizeUrl === authorizeUrl ? navigation.url : authorizeUrl;
@@ -54,6 +56,7 @@ export function SignInView({ authorizeUrl, redirectUri, headers, onRedirect, onE
 
   return (
     <WebView
+      ref={webViewRef}
       incognito
       source={{ uri: sourceUrl, headers: sourceOrigin === hubOrigin ? headers : {} }}
       injectedJavaScriptBeforeContentLoaded={hasHeaders ? createHeaderScript(hubOrigin, headers) : undefined}
@@ -62,6 +65,8 @@ export function SignInView({ authorizeUrl, redirectUri, headers, onRedirect, onE
       onShouldStartLoadWithRequest={shouldStartLoad}
       // Android continues a navigation when shouldStartLoad has not answered within 250 ms.
       onLoadStart={({ nativeEvent }) => interceptRedirect(nativeEvent.url)}
+      // Without a touchscreen, a focused WebView moves between the page's fields with the D-pad.
+      onLoad={() => Platform.isTV && webViewRef.current?.requestFocus()}
       onError={({ nativeEvent }) => reportError(nativeEvent.url, nativeEvent.description)}
       onHttpError={({ nativeEvent: { url, statusCode } }) => {
         // An access proxy can serve its own sign-in form with status 401 or 403.

@@ -19,6 +19,7 @@ function Welcome(): ReactNode {
       <EmptyState
         icon="microphone"
         size={170}
+        isCompactOnTv
         satelliteIcons={['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}
         title="Talk to your home"
         message="Try “Turn on the kitchen lights”. Only your hub hears what you say."

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { IconButton, MIN_TARGET_SIZE, TYPE_SCALE, useTheme } from '../../ui';
+import { FocusRing, IconButton, MIN_TARGET_SIZE, TYPE_SCALE, useTheme, useTvFocus } from '../../ui';
 
 export interface TextComposerProps {
   initialText: string;
@@ -12,6 +12,7 @@ export interface TextComposerProps {
 export function TextComposer({ initialText, isDisabled, onSend }: TextComposerProps): ReactNode {
   const { colors, outline } = useTheme();
   const [text, setText] = useState(initialText);
+  const focus = useTvFocus({ canRequest: false });
   const canSend = !isDisabled && text.trim() !== '';
 
   function sendText(): void {
@@ -27,11 +28,14 @@ export function TextComposer({ initialText, isDisabled, onSend }: TextComposerPr
         value={text}
         onChangeText={setText}
         onSubmitEditing={sendText}
+        onFocus={focus.onFocus}
+        onBlur={focus.onBlur}
         returnKeyType="send"
         submitBehavior="submit"
         style={[styles.input, { color: colors.text }]}
       />
       <IconButton icon="send" label="Send" color={colors.primary} isDisabled={!canSend} onPress={sendText} />
+      {focus.isFocused && <FocusRing shape={styles.composer} />}
     </View>
   );
 }

@@ -5,7 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isOnline } from '../../connection/connection-status';
 import { useRuntime } from '../../runtime/context';
 import { ServerScopeContext, useConnectionStatus, useObservable, useServer } from '../../runtime/hooks';
-import { Button, EmptyState, IconButton, ListRow, Screen, Section, SPACING, useOverlays, useTheme } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  FocusScopeProvider,
+  IconButton,
+  ListRow,
+  Screen,
+  Section,
+  SPACING,
+  useOverlays,
+  useTheme,
+} from '../../ui';
 import { resetNavigation } from './navigation';
 import { STATUS_LABELS } from './status-label';
 
@@ -23,13 +34,15 @@ function NoServerPage(): ReactNode {
         <EmptyState
           icon="home-outline"
           satelliteIcons={['lightbulb', 'fire', 'lock', 'roller-shade']}
-          size={isTv ? 200 : 280}
+          size={280}
           title="No hub connected"
           message={`Connect to your Home Assistant to control your home from this ${isTv ? 'TV' : 'phone'}.`}
         />
       </ScrollView>
       <View style={styles.footer}>
-        <AddServerButton />
+        <FocusScopeProvider>
+          <AddServerButton />
+        </FocusScopeProvider>
       </View>
     </View>
   );

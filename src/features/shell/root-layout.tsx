@@ -9,7 +9,7 @@ import { useRuntime } from '../../runtime/context';
 import { useObservable, useSelector } from '../../runtime/hooks';
 import { OverlayProvider, ThemeProvider, useOverlays, useTheme } from '../../ui';
 import { AppLockGate } from '../settings';
-import { OverscanProvider } from '../tv';
+import { AlertDialog, OverscanProvider } from '../tv';
 
 /** A failed request is not repeated: the hub can count it as a failed login, and screens offer Retry. */
 const QUERY_DEFAULTS = { queries: { retry: false, networkMode: 'always' } } as const;
@@ -23,12 +23,13 @@ function useCacheErrorSnackbar(): void {
 }
 
 function Navigator(): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, isTv } = useTheme();
   useCacheErrorSnackbar();
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }} />
+      {isTv && <AlertDialog />}
     </>
   );
 }

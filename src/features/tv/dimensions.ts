@@ -2,4 +2,4 @@
 export const CARD_WIDTH = 170;
 export const CARD_HEIGHT = 176;
 export const CARD_GAP = 10;
-export const CAMERA_CARD_WIDTH = 350;
+export const CAMERA_CARD_WIDTH = 281;

@@ -1,1 +1,2 @@
+export { AlertDialog } from './alert-dialog';
 export { OverscanProvider } from './overscan-provider';

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { enableAlerts, findInTray, LEAK_ALERT } from '../../../test/support/alerts';
 import { renderApp } from '../../../test/support/render-app';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
@@ -71,4 +72,66 @@ test('an unknown area has an empty state', async () => {
   await renderApp(tv, '/area?sectionId=area/attic');
 
   expect(await screen.findByText('Nothing in this area')).toBeOnTheScreen();
+});
+
+describe('alerts', () => {
+  async function openTvWithAlerts() {
+    const { hub, tv } = await startTv();
+    await enableAlerts(tv);
+    await renderApp(tv);
+    await screen.findByRole('heading', { name: 'Areas' });
+    return { hub, tv };
+  }
+
+  test('a new alert opens with the focus on Dismiss', async () => {
+    const { hub } = await openTvWithAlerts();
+
+    await hub.sendNotification(LEAK_ALERT);
+
+    expect(await screen.findByText('Leak detected')).toBeOnTheScreen();
+    await waitUntil(() =>
+      expect(screen.getByRole('button', { name: 'Dismiss' })).toHaveProp('hasTVPreferredFocus', true),
+    );
+  });
+
+  test("an alert's action reaches the hub", async () => {
+    const { hub } = await openTvWithAlerts();
+    await hub.sendNotification(LEAK_ALERT);
+
+    await pressButton('Close valve');
+
+    await screen.findByText('“Close valve” sent');
+    const events = hub.events.filter((event) => event.event_type === 'mobile_app_notification_action');
+    expect(events.map(({ data }) => data.action)).toEqual(['CLOSE_VALVE']);
+  });
+
+  test('dismissing the newest alert shows the one before it', async () => {
+    const { hub, tv } = await openTvWithAlerts();
+    await hub.sendNotification(LEAK_ALERT);
+    await findInTray(tv, LEAK_ALERT.message);
+    await hub.sendNotification({ message: 'Someone is at the door.' });
+
+    await pressButton('Next alert');
+
+    expect(await screen.findByText('Leak detected')).toBeOnTheScreen();
+  });
+
+  test('an alert that the hub clears closes', async () => {
+    const { hub } = await openTvWithAlerts();
+    await hub.sendNotification(LEAK_ALERT);
+    await screen.findByText('Leak detected');
+
+    await hub.sendNotification({ message: 'clear_notification', data: { tag: 'leak' } });
+
+    await waitUntil(() => expect(screen.queryByText('New alert')).toBeNull());
+  });
+
+  test('an alert of low importance appears without a dialog', async () => {
+    const { hub } = await openTvWithAlerts();
+
+    await hub.sendNotification({ title: 'Laundry', message: 'Done', data: { channel: 'Chores', importance: 'low' } });
+
+    expect(await screen.findByText('Laundry: Done')).toBeOnTheScreen();
+    expect(screen.queryByText('New alert')).toBeNull();
+  });
 });

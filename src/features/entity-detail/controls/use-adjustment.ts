@@ -27,6 +27,8 @@ export interface Adjustment {
   isDisabled: boolean;
   /** The user has changed the value, and the hub has not caught up yet. */
   isHeld: boolean;
+  /** False on a TV, where an accessible view takes the D-pad's focus and only the buttons can change the value. */
+  isSliderAccessible: boolean;
   updateDrag(value: number): void;
   finishDrag(value: number): void;
   cancelDrag(): void;
@@ -56,6 +58,7 @@ export function useAdjustment(options: AdjustmentOptions): Adjustment {
     limits,
     isDisabled,
     isHeld: heldValue !== null,
+    isSliderAccessible: !device.info.isTv,
     updateDrag(newValue) {
       if (newValue === limits.min || newValue === limits.max) device.vibrate('limit');
       sender.updateDrag(newValue);
@@ -74,9 +77,10 @@ export function useAdjustment(options: AdjustmentOptions): Adjustment {
 }
 
 /** The role, value and actions with which a screen reader operates `adjustment`. */
-export function getSliderProps({ label, value, text, range, isDisabled, stepValue }: Adjustment): ViewProps {
+export function getSliderProps(adjustment: Adjustment): ViewProps {
+  const { label, value, text, range, isDisabled, isSliderAccessible, stepValue } = adjustment;
   return {
-    accessible: true,
+    accessible: isSliderAccessible,
     role: 'slider',
     'aria-label': label,
     'aria-disabled': isDisabled,

@@ -10,7 +10,7 @@ import {
   type ServiceCall,
 } from '../../../entities';
 import { useNowMs } from '../../../runtime/hooks';
-import { IconButton, Text, useTheme } from '../../../ui';
+import { FocusGroup, IconButton, Text, useTheme } from '../../../ui';
 import { ACCENTS } from '../controls/accents';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
 import { Card } from '../controls/cards';
@@ -104,11 +104,13 @@ export function TransportButtons(): ReactNode {
         feature={FEATURES.previousTrack}
         service="media_previous_track"
       />
-      {isPlaying ? (
-        <MediaButton label="Pause" icon="pause" feature={FEATURES.pause} service="media_pause" emphasis="main" />
-      ) : (
-        <MediaButton label="Play" icon="play" feature={FEATURES.play} service="media_play" emphasis="main" />
-      )}
+      <FocusGroup priority="preferred">
+        {isPlaying ? (
+          <MediaButton label="Pause" icon="pause" feature={FEATURES.pause} service="media_pause" emphasis="main" />
+        ) : (
+          <MediaButton label="Play" icon="play" feature={FEATURES.play} service="media_play" emphasis="main" />
+        )}
+      </FocusGroup>
       <MediaButton label="Next track" icon="skip-next" feature={FEATURES.nextTrack} service="media_next_track" />
       <MediaButton
         label={repeat.label}

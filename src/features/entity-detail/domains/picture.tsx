@@ -7,8 +7,10 @@ import { Hero, StateHeader } from '../controls/hero';
 import { useDetail } from '../detail-context';
 
 export function PictureFrame({ children }: { children: ReactNode }): ReactNode {
-  const { colors, outline } = useTheme();
-  return <View style={[styles.frame, { backgroundColor: colors.raised }, outline]}>{children}</View>;
+  const { colors, outline, isTv } = useTheme();
+  return (
+    <View style={[styles.frame, isTv && styles.tvFrame, { backgroundColor: colors.raised }, outline]}>{children}</View>
+  );
 }
 
 export function PictureMessage({ icon, message }: { icon: string; message: string }): ReactNode {
@@ -52,6 +54,7 @@ export function ImageControls(): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: 16 / 9, borderRadius: RADIUS.card, overflow: 'hidden' },
+  tvFrame: { height: 260, alignSelf: 'center' },
   picture: { width: '100%', height: '100%' },
   message: { flex: 1, padding: 16, gap: 8, alignItems: 'center', justifyContent: 'center' },
 });
