@@ -8,13 +8,15 @@ import type { Snapshot, SurfaceItem } from './messages';
 export function createSurfaceItem({ entityId }: Binding, item: BindingItem): SurfaceItem {
   const { id, label, stateText, iconCodePoint, isStale, hasAction, isSensitive } = item;
   const { fill, text } = DARK_PALETTE.tones[item.tone];
+  // The neutral tone's grey looks disabled, so only an unavailable item keeps it.
+  const contentColor = item.tone === 'neutral' && item.isAvailable ? DARK_PALETTE.text : text;
   return {
     id,
     label,
     stateText,
     iconCodePoint,
     fillColor: fill,
-    contentColor: text,
+    contentColor,
     isStale,
     hasAction,
     isSensitive,
