@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
-import { signIn } from '../../dev/driver/phone-page';
+import { navigate, signIn } from '../../dev/driver/phone-page';
 import { waitUntil } from '../support/wait-until';
 import { type BrowserApp, openApp } from './open-app';
-import { getButton, moveFocusTo, pressControl, waitForFocus } from './tv-remote';
+import { getButton, listUnreachableControls, moveFocusTo, pressControl, waitForFocus } from './tv-remote';
 
 const LAMP_ID = 'light.living_room_floor_lamp';
 
@@ -18,6 +18,7 @@ async function openTvHome(favouriteEntityId: string): Promise<BrowserApp> {
     const { connections, favourites } = window.preview.runtime;
     for (const { serverId } of connections.all.get()) favourites.add(serverId, entityId);
   }, favouriteEntityId);
+  await getButton(app.page, 'Edit favourites').waitFor();
   await app.page.reload();
   await getButton(app.page, 'Local').waitFor();
   return app;
@@ -87,4 +88,17 @@ test('a confirmation starts on Cancel and confines the focus', async () => {
   await pressControl(getButton(page, 'Unlock'), 'ArrowRight');
 
   await waitUntil(() => expect(hub.getState('lock.front_door')?.state).toBe('unlocked'));
+});
+
+test.each([
+  ['/', /^Front door,/],
+  ['/settings', /^Home, Local/],
+  ['/inbox', 'Set up alerts'],
+  ['/entity/climate.living_room', 'Decrease target temperature'],
+])('from the first focus of %s, the arrow keys reach every control', async (path, firstControlName) => {
+  const { page } = await openTvHome('lock.front_door');
+  await navigate(page, path);
+  await waitForFocus(getButton(page, firstControlName));
+
+  expect(await listUnreachableControls(page)).toEqual([]);
 });

@@ -23,7 +23,7 @@ function isSameDocument(first: URL | undefined, second: URL): boolean {
 
 export function SignInView({ authorizeUrl, redirectUri, headers, onRedirect, onError }: SignInViewProps): ReactElement {
   const [navigation, setNavigation] = useState({ authorizeUrl, url: authorizeUrl });
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<WebView<object>>(null);
   const reportedUrl = useRef<string>(undefined);
 
   const sourceUrl = navigation.authorizeUrl === authorizeUrl ? navigation.url : authorizeUrl;
