@@ -17,13 +17,12 @@ export interface PreviewServer {
   close(): void;
 }
 
-/** Exports the preview and serves it on the loopback interface. A path that is not a file gets index.html. */
-export async function servePreview(port = 0): Promise<PreviewServer> {
-  await exportPreview(EXPORT_DIRECTORY);
+/** Serves an exported preview on the loopback interface. A path that is not a file gets index.html. */
+export async function serveDirectory(directory: string, port = 0): Promise<PreviewServer> {
   const server = createServer((request, response) => {
-    const requestedPath = path.join(EXPORT_DIRECTORY, new URL(request.url ?? '/', 'http://localhost').pathname);
+    const requestedPath = path.join(directory, new URL(request.url ?? '/', 'http://localhost').pathname);
     const isFile = statSync(requestedPath, { throwIfNoEntry: false })?.isFile();
-    const filePath = isFile ? requestedPath : path.join(EXPORT_DIRECTORY, 'index.html');
+    const filePath = isFile ? requestedPath : path.join(directory, 'index.html');
     response.writeHead(200, {
       'Content-Type': CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream',
       'Cache-Control': isFile ? 'max-age=3600' : 'no-cache',
@@ -34,4 +33,10 @@ export async function servePreview(port = 0): Promise<PreviewServer> {
   // A TCP listener's address is always an AddressInfo.
   const address = server.address() as AddressInfo;
   return { url: `http://localhost:${address.port}`, close: () => server.close().closeAllConnections() };
+}
+
+/** Exports the preview and serves it. */
+export async function servePreview(port = 0): Promise<PreviewServer> {
+  await exportPreview(EXPORT_DIRECTORY);
+  return serveDirectory(EXPORT_DIRECTORY, port);
 }
