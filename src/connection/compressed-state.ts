@@ -1,7 +1,7 @@
 import { isObject } from '../common/parse';
 import { type Attributes, createEntityState, type EntityState } from '../entities/entity-state';
 
-/** A state as `subscribe_entities` sends it. The store keeps these and builds an `EntityState` on demand. */
+/** A state in the form of `subscribe_entities`, without its context. */
 export interface CompressedState {
   s: string;
   a?: unknown;
@@ -11,36 +11,58 @@ export interface CompressedState {
   lu?: unknown;
 }
 
-export function isCompressedState(value: unknown): value is CompressedState {
-  return isObject(value) && typeof value.s === 'string';
+/** What the store keeps of an entity. `entity` is built at the first read, since most entities are never shown. */
+export interface StoredState extends CompressedState {
+  entity: EntityState | undefined;
+}
+
+/** Returns undefined when `value` is not a compressed state. */
+export function parseState(value: unknown): StoredState | undefined {
+  if (!isObject(value) || typeof value.s !== 'string') return undefined;
+  return { s: value.s, a: value.a, lc: value.lc, lu: value.lu, entity: undefined };
 }
 
 function getAttributes({ a }: CompressedState): Attributes {
   return isObject(a) ? a : {};
 }
 
+function getLastChangedMs({ lc }: CompressedState): number {
+  return typeof lc === 'number' ? lc * 1000 : 0;
+}
+
 export function expandState(entityId: string, state: CompressedState): EntityState {
-  const lastChanged = typeof state.lc === 'number' ? state.lc * 1000 : 0;
-  return createEntityState(entityId, state.s, getAttributes(state), lastChanged);
+  return createEntityState(entityId, state.s, getAttributes(state), getLastChangedMs(state));
 }
 
 export function isSameState(previous: CompressedState, current: CompressedState): boolean {
   return previous.s === current.s && previous.lc === current.lc && previous.lu === current.lu;
 }
 
-/** Changes `state` in place. Its attributes object is replaced, because an `EntityState` may share it. */
-export function applyDifference(state: CompressedState, difference: Record<string, unknown>): void {
-  const additions = difference['+'];
+function changeAttributes(state: CompressedState, additions: unknown, removals: unknown): Attributes {
+  const attributes = { ...getAttributes(state), ...(isObject(additions) && additions) };
+  const removedNames = isObject(removals) ? removals.a : undefined;
+  if (!Array.isArray(removedNames)) return attributes;
+  return Object.fromEntries(Object.entries(attributes).filter(([name]) => !removedNames.includes(name)));
+}
+
+/** Changes `state` in place, except for its attributes and its `entity`, which readers may hold. */
+export function applyDifference(state: StoredState, difference: Record<string, unknown>): void {
+  const { '+': additions, '-': removals } = difference;
+  let addedAttributes: unknown;
   if (isObject(additions)) {
     if (typeof additions.s === 'string') state.s = additions.s;
     if (additions.lc !== undefined) state.lc = additions.lc;
     state.lu = additions.lu;
-    if (isObject(additions.a)) state.a = { ...getAttributes(state), ...additions.a };
+    addedAttributes = additions.a;
   }
-  const removals = difference['-'];
-  if (isObject(removals) && Array.isArray(removals.a)) {
-    const removedNames = removals.a;
-    state.a = Object.fromEntries(Object.entries(getAttributes(state)).filter(([name]) => !removedNames.includes(name)));
+
+  if (addedAttributes !== undefined || removals !== undefined) {
+    state.a = changeAttributes(state, addedAttributes, removals);
+    state.entity = undefined;
+  } else if (state.entity) {
+    // Most changes are a sensor's new value, which leaves the derived fields as they are.
+    const { entityId, domain, attributes, friendlyName } = state.entity;
+    state.entity = { entityId, domain, state: state.s, attributes, lastChanged: getLastChangedMs(state), friendlyName };
   }
 }
 

@@ -23,6 +23,25 @@ test('a difference merges and removes attributes', () => {
   expect(store.get('light.lamp').attributes).not.toHaveProperty('effect');
 });
 
+test('a new value leaves the state that a reader holds as it was', () => {
+  const { store } = createStore();
+  const lamp = store.get('light.lamp');
+
+  store.applyEvent({ c: { 'light.lamp': { '+': { s: 'off', lc: 200 } } } });
+
+  expect(lamp).toMatchObject({ state: 'on', lastChanged: 100_000 });
+  expect(store.get('light.lamp')).toEqual({ ...lamp, state: 'off', lastChanged: 200_000 });
+});
+
+test('a new friendly_name renames an entity that has been read', () => {
+  const { store } = createStore();
+  store.get('light.lamp');
+
+  store.applyEvent({ c: { 'light.lamp': { '+': { a: { friendly_name: 'Reading lamp' }, lu: 200 } } } });
+
+  expect(store.get('light.lamp').friendlyName).toBe('Reading lamp');
+});
+
 test('a change notifies only the listeners of that entity', () => {
   const { store } = createStore();
   const [lampListener, fanListener] = [jest.fn(), jest.fn()];
@@ -88,6 +107,17 @@ test('a complete snapshot removes absent entities from the cache', () => {
   nextStore.saveNow();
 
   expect(table.readKeys()).toEqual(['light.lamp']);
+});
+
+test('saves the change of a snapshot that the next one repeats before the save', () => {
+  const { store, table } = createStore();
+  store.saveNow();
+
+  store.replaceStates({ 'light.lamp': { s: 'off', lc: 200 } });
+  store.replaceStates({ 'light.lamp': { s: 'off', lc: 200 } });
+  store.saveNow();
+
+  expect(table.read('light.lamp').s).toBe('off');
 });
 
 test('saves a large snapshot in batches', () => {

@@ -7,10 +7,10 @@ import type { CacheTable } from '../storage/cache';
 import { CachedMap } from '../storage/cached-map';
 import {
   applyDifference,
-  type CompressedState,
   expandState,
-  isCompressedState,
   isSameState,
+  parseState,
+  type StoredState,
   toCachedState,
 } from './compressed-state';
 
@@ -22,8 +22,7 @@ export class EntityStore {
   readonly onEntityChange = new Emitter<string>();
   /** Emits after a snapshot, and when entities are added or removed. Any state may have changed. */
   readonly onBulkChange = new Emitter();
-  private readonly states: CachedMap<CompressedState>;
-  private readonly expandedStates = new Map<string, EntityState>();
+  private readonly states: CachedMap<StoredState>;
   private readonly predictedStates = new Map<string, EntityState>();
   private readonly emitters = new Map<string, Emitter>();
 
@@ -31,8 +30,7 @@ export class EntityStore {
     table: CacheTable,
     private readonly scheduler: Scheduler,
   ) {
-    const decode = (value: unknown): CompressedState | undefined => (isCompressedState(value) ? value : undefined);
-    this.states = new CachedMap({ table, scheduler, decode, encode: toCachedState });
+    this.states = new CachedMap<StoredState>({ table, scheduler, decode: parseState, encode: toCachedState });
   }
 
   /** The state to show: the prediction while a call is pending, else the hub's. Keeps its identity until it changes. */
@@ -42,13 +40,8 @@ export class EntityStore {
 
   /** The state that the hub last reported. */
   getReported(entityId: string): EntityState | undefined {
-    const expandedState = this.expandedStates.get(entityId);
-    if (expandedState) return expandedState;
     const state = this.states.get(entityId);
-    if (!state) return undefined;
-    const entity = expandState(entityId, state);
-    this.expandedStates.set(entityId, entity);
-    return entity;
+    return state && (state.entity ??= expandState(entityId, state));
   }
 
   /** Every entity id. Before the first snapshot this reads the whole cache, so keep it off the start-up path. */
@@ -84,10 +77,12 @@ export class EntityStore {
   /** Replaces all states with those of a complete snapshot. Throws `tooManyEntities` and keeps the old ones. */
   replaceStates(snapshot: Record<string, unknown>): void {
     const states = parseSnapshot(snapshot);
-    const changedIds = [...new Set([...this.expandedStates.keys(), ...this.emitters.keys()])].filter((entityId) => {
-      const previous = this.states.get(entityId);
+    const previousStates = this.states.getLoaded();
+    const changedIds = [...this.emitters.keys()].filter((entityId) => !previousStates.has(entityId));
+    previousStates.forEach((previous, entityId) => {
       const current = states.get(entityId);
-      return !previous || !current || !isSameState(previous, current);
+      if (current && isSameState(previous, current)) current.entity = previous.entity;
+      else changedIds.push(entityId);
     });
     this.states.replaceAll(states, isSameState);
     this.notifyBulkChange(changedIds);
@@ -124,8 +119,9 @@ export class EntityStore {
 
   /** Discards everything in memory. Later reads go to the cache. */
   reset(): void {
+    const loadedIds = [...this.states.getLoaded().keys()];
     this.states.reset();
-    this.notifyBulkChange([...this.expandedStates.keys()]);
+    this.notifyBulkChange(loadedIds);
   }
 
   private applyEntityDifference(entityId: string, difference: unknown): void {
@@ -133,13 +129,8 @@ export class EntityStore {
     if (!state || !isObject(difference)) return;
     applyDifference(state, difference);
     this.states.markChanged(entityId);
-    this.invalidate(entityId);
-    this.notifyEntity(entityId);
-  }
-
-  private invalidate(entityId: string): void {
-    this.expandedStates.delete(entityId);
     this.predictedStates.delete(entityId);
+    this.notifyEntity(entityId);
   }
 
   private notifyEntity(entityId: string): void {
@@ -148,21 +139,21 @@ export class EntityStore {
   }
 
   private notifyBulkChange(changedIds: string[]): void {
-    for (const entityId of changedIds) this.invalidate(entityId);
+    for (const entityId of changedIds) this.predictedStates.delete(entityId);
     for (const entityId of changedIds) this.emitters.get(entityId)?.emit();
     this.onBulkChange.emit();
   }
 }
 
-function parseSnapshot(snapshot: Record<string, unknown>): Map<string, CompressedState> {
+function parseSnapshot(snapshot: Record<string, unknown>): Map<string, StoredState> {
   const entityIds = Object.keys(snapshot);
   if (entityIds.length > MAX_ENTITY_COUNT) {
     throw new AppError('tooManyEntities', `entityCount=${entityIds.length} exceeds ${MAX_ENTITY_COUNT}.`);
   }
-  const states = new Map<string, CompressedState>();
+  const states = new Map<string, StoredState>();
   for (const entityId of entityIds) {
-    const state = snapshot[entityId];
-    if (isCompressedState(state)) states.set(entityId, state);
+    const state = parseState(snapshot[entityId]);
+    if (state) states.set(entityId, state);
   }
   return states;
 }

@@ -24,8 +24,8 @@ export class CachedMap<T> {
   /** Whether `values` has every key, so that the table need not be read. */
   private isComplete = false;
   private readonly changedKeys = new Set<string>();
-  /** Set when the table can hold keys that `values` no longer has. */
-  private needsPruning = false;
+  /** What `replaceAll` replaced. The next save compares it with `values`, which keeps that pass out of a snapshot. */
+  private replacement: { previousValues: Map<string, T>; isEqual(previous: T, current: T): boolean } | null = null;
   private hasSaved = false;
   private readonly saveTimer: Timer;
 
@@ -39,6 +39,11 @@ export class CachedMap<T> {
     const cachedValue = this.options.decode(this.options.table.read(key));
     if (cachedValue !== undefined) this.values.set(key, cachedValue);
     return cachedValue;
+  }
+
+  /** The values that are in memory. */
+  getLoaded(): ReadonlyMap<string, T> {
+    return this.values;
   }
 
   /** Reads the whole table at the first call, unless `replaceAll` came first. */
@@ -71,13 +76,9 @@ export class CachedMap<T> {
 
   /** Takes ownership of `values`. A value for which `isEqual` holds is not saved again. */
   replaceAll(values: Map<string, T>, isEqual: (previous: T, current: T) => boolean): void {
-    values.forEach((value, key) => {
-      const previous = this.values.get(key);
-      if (previous === undefined || !isEqual(previous, value)) this.changedKeys.add(key);
-    });
+    this.replacement ??= { previousValues: this.values, isEqual };
     this.values = values;
     this.isComplete = true;
-    this.needsPruning = true;
     this.scheduleSave();
   }
 
@@ -92,7 +93,7 @@ export class CachedMap<T> {
     this.values = new Map();
     this.changedKeys.clear();
     this.isComplete = false;
-    this.needsPruning = false;
+    this.replacement = null;
   }
 
   private scheduleSave(): void {
@@ -105,12 +106,21 @@ export class CachedMap<T> {
     if (this.changedKeys.size > 0) this.saveTimer.start(BATCH_INTERVAL_MS, () => this.saveInBatches());
   }
 
+  /** Marks the keys that `replaceAll` added, changed or removed. */
+  private markReplacedKeys(): void {
+    if (!this.replacement) return;
+    const { previousValues, isEqual } = this.replacement;
+    this.replacement = null;
+    this.values.forEach((value, key) => {
+      const previous = previousValues.get(key);
+      if (previous === undefined || !isEqual(previous, value)) this.changedKeys.add(key);
+    });
+    for (const key of this.options.table.readKeys()) if (!this.values.has(key)) this.changedKeys.add(key);
+  }
+
   private saveBatch(maxCount: number): void {
     const { table, encode } = this.options;
-    if (this.needsPruning) {
-      for (const key of table.readKeys()) if (!this.values.has(key)) this.changedKeys.add(key);
-      this.needsPruning = false;
-    }
+    this.markReplacedKeys();
     const entries: [string, unknown][] = [];
     for (const key of this.changedKeys) {
       if (entries.length >= maxCount) break;
