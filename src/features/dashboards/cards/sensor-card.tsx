@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStringAttribute } from '../../../entities';
 import { Text, useTheme } from '../../../ui';
@@ -21,6 +21,8 @@ function splitMeasurement(stateLabel: string, unit: string | null): { value: str
 export function SensorCard(card: CardProps): ReactNode {
   const { entity, presentation, name, colors, isDisabled } = card;
   const { primary } = useTheme().colors;
+  // The line needs the hub's history, so the first paint leaves out its query.
+  const isPainted = useDeferredValue(true, false);
   const { value, suffix } = splitMeasurement(
     presentation.stateLabel,
     getStringAttribute(entity, 'unit_of_measurement'),
@@ -34,7 +36,7 @@ export function SensorCard(card: CardProps): ReactNode {
             {suffix}
           </Text>
         </Text>
-        {!isDisabled && (
+        {isPainted && !isDisabled && (
           <View style={styles.sparkline}>
             <Sparkline entityId={entity.entityId} color={primary} width={SPARKLINE_WIDTH} height={SPARKLINE_HEIGHT} />
           </View>

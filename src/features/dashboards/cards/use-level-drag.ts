@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { usePanGesture } from 'react-native-gesture-handler';
+import { type PanGestureConfig, usePanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createLevelCall, getDomain } from '../../../entities';
@@ -35,6 +35,7 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
   const runAction = useRunAction();
   const [previewLevel, setPreviewLevel] = useState<number | null>(null);
   const dragLevel = useSharedValue<number | null>(null);
+  const currentLevel = useSharedValue(level);
   const startLevel = useSharedValue(0);
   const width = useSharedValue(1);
   const suppressedUntilMs = useRef(0);
@@ -54,41 +55,47 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
     if (previewLevel === null) dragLevel.set(null);
   }, [previewLevel, dragLevel]);
 
-  function updateDrag(nextLevel: number): void {
-    suppressedUntilMs.current = Infinity;
-    setPreviewLevel(nextLevel);
-    if (nextLevel === 0 || nextLevel === 100) device.vibrate('limit');
-    if (!MOTORISED_DOMAINS.has(getDomain(entityId))) throttle.update(nextLevel);
-  }
+  useEffect(() => currentLevel.set(level), [currentLevel, level]);
 
-  function finishDrag(finalLevel: number | null): void {
-    suppressedUntilMs.current = scheduler.getTimeMs() + PRESS_SUPPRESSION_MS;
-    if (finalLevel === null) throttle.cancel();
-    else throttle.finish(finalLevel);
-    setPreviewLevel(null);
-  }
+  // A new config is sent to the native handler and its worklets are copied to the UI thread, so it omits `level`.
+  const gestureConfig = useMemo((): PanGestureConfig => {
+    function updateDrag(nextLevel: number): void {
+      suppressedUntilMs.current = Infinity;
+      setPreviewLevel(nextLevel);
+      if (nextLevel === 0 || nextLevel === 100) device.vibrate('limit');
+      if (!MOTORISED_DOMAINS.has(getDomain(entityId))) throttle.update(nextLevel);
+    }
 
-  const gesture = usePanGesture({
-    testID: `level-${entityId}`,
-    enabled: isEnabled,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => {
-      'worklet';
-      startLevel.set(level);
-    },
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      const nextLevel = Math.round(Math.min(100, Math.max(0, startLevel.get() + (100 * translationX) / width.get())));
-      if (nextLevel === dragLevel.get()) return;
-      dragLevel.set(nextLevel);
-      scheduleOnRN(updateDrag, nextLevel);
-    },
-    onDeactivate: ({ canceled }) => {
-      'worklet';
-      scheduleOnRN(finishDrag, canceled ? null : dragLevel.get());
-    },
-  });
+    function finishDrag(finalLevel: number | null): void {
+      suppressedUntilMs.current = scheduler.getTimeMs() + PRESS_SUPPRESSION_MS;
+      if (finalLevel === null) throttle.cancel();
+      else throttle.finish(finalLevel);
+      setPreviewLevel(null);
+    }
+
+    return {
+      testID: `level-${entityId}`,
+      enabled: isEnabled,
+      activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      onActivate: () => {
+        'worklet';
+        startLevel.set(currentLevel.get());
+      },
+      onUpdate: ({ translationX }) => {
+        'worklet';
+        const nextLevel = Math.round(Math.min(100, Math.max(0, startLevel.get() + (100 * translationX) / width.get())));
+        if (nextLevel === dragLevel.get()) return;
+        dragLevel.set(nextLevel);
+        scheduleOnRN(updateDrag, nextLevel);
+      },
+      onDeactivate: ({ canceled }) => {
+        'worklet';
+        scheduleOnRN(finishDrag, canceled ? null : dragLevel.get());
+      },
+    };
+  }, [entityId, isEnabled, device, scheduler, throttle, currentLevel, dragLevel, startLevel, width]);
+  const gesture = usePanGesture(gestureConfig);
 
   return {
     gesture,
