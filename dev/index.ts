@@ -1,6 +1,6 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 import { FONTS } from '../src/ui/tokens';
+import { prepareCharts } from './preview/canvas-kit';
 import { PHONE_WINDOW_NAME } from './preview/preview-handle';
 
 async function loadFont(family: string): Promise<void> {
@@ -11,9 +11,10 @@ async function loadFont(family: string): Promise<void> {
 async function startPreview(): Promise<void> {
   const fonts = Promise.all(Object.values(FONTS).map(loadFont));
   if (window.name === PHONE_WINDOW_NAME) {
-    await Promise.all([fonts, LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' })]);
     const { createPhoneRoot } = await import('./preview/phone-root');
-    registerRootComponent(createPhoneRoot());
+    const PhoneRoot = createPhoneRoot();
+    await Promise.all([fonts, prepareCharts(window.preview.runtime)]);
+    registerRootComponent(PhoneRoot);
   } else {
     await fonts;
     const { HostPage } = await import('./preview/host-page');

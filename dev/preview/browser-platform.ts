@@ -4,12 +4,22 @@ import type { TextStore } from '../fake-platform/storage';
 import { adaptWebSocket } from '../fake-platform/web-socket';
 import { FAKE_EXTERNAL_URL, IS_TV_KEY } from './preview-handle';
 
-const LOCAL_STORAGE: TextStore = {
-  get: (key) => localStorage.getItem(key) ?? undefined,
-  set: (key, value) => localStorage.setItem(key, value),
-  delete: (key) => localStorage.removeItem(key),
-  keys: () => Object.keys(localStorage),
-};
+/** Each table that the app opens lists the keys. `localStorage` is slow at that, so they are listed once. */
+function createLocalStore(): TextStore {
+  const keys = new Set(Object.keys(localStorage));
+  return {
+    get: (key) => localStorage.getItem(key) ?? undefined,
+    set(key, value) {
+      localStorage.setItem(key, value);
+      keys.add(key);
+    },
+    delete(key) {
+      localStorage.removeItem(key);
+      keys.delete(key);
+    },
+    keys: () => keys,
+  };
+}
 
 /** A browser cannot set the headers of a WebSocket. */
 const BROWSER_TRANSPORT: Transport = {
@@ -22,7 +32,7 @@ export function createBrowserPlatform(hubUrl: string): FakePlatform {
   const isTv = localStorage.getItem(IS_TV_KEY) === 'true';
   const platform = createFakePlatform({
     transport: BROWSER_TRANSPORT,
-    store: LOCAL_STORAGE,
+    store: createLocalStore(),
     deviceInfo: { locale: navigator.language, isTv, ...(isTv && { name: 'Living room TV', model: 'TV' }) },
   });
   const { hostname, port } = new URL(hubUrl);
