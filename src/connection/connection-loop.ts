@@ -144,6 +144,8 @@ export class ConnectionLoop {
 
   private handleFailure({ code }: AppError): void {
     if (code === 'authFailed' || code === 'signedOut') return this.stop(code);
+    // Only a change of network or settings can help, and each restarts the loop. A timer would only wake the phone.
+    if (code === 'noNetwork' || code === 'noEndpoint') return this.setOffline(code, null);
     this.failedAttemptCount += 1;
     this.unverifiedAttemptCount = code === 'identityUnverified' ? this.unverifiedAttemptCount + 1 : 0;
     const isUnconfirmed = code === 'identityUnverified' && this.unverifiedAttemptCount < UNVERIFIED_ATTEMPT_THRESHOLD;

@@ -6,7 +6,7 @@ export type ConnectionStatus =
   | { state: 'idle' }
   | { state: 'connecting' }
   | { state: EndpointKind; isHubStarting: boolean }
-  /** `retryAtMs` is null while an attempt is running. */
+  /** `retryAtMs` is null while an attempt is running, and while there is no endpoint to try. */
   | { state: 'offline'; cause: ErrorCode; retryAtMs: number | null }
   | { state: 'authFailed' }
   | { state: 'signedOut' };

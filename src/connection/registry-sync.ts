@@ -8,6 +8,7 @@ import type { ConnectionContext } from './context';
 import type { HomeRegistry } from './home-registry';
 
 const RELOAD_DELAY_MS = 1_000;
+const RETRY_DELAY_MS = 10_000;
 const UPDATE_EVENT_TYPES = [
   'floor_registry_updated',
   'area_registry_updated',
@@ -48,7 +49,13 @@ export function startRegistrySync(
     home.update({ ...registries, temperatureUnit, translations });
   }
 
-  const startLoad = (): void => log.catchErrors('Loading the registries', loadRegistries());
+  function startLoad(): void {
+    loadRegistries().catch((error: unknown) => {
+      log.addError('Loading the registries', error);
+      if (!isStopped) reloadTimer.start(RETRY_DELAY_MS, startLoad);
+    });
+  }
+
   const scheduleLoad = (): void => {
     if (!reloadTimer.isPending) reloadTimer.start(RELOAD_DELAY_MS, startLoad);
   };

@@ -187,3 +187,24 @@ test('leaves no timer after the runtime stops', async () => {
 
   await waitUntil(() => expect(phone.platform.scheduler.pendingTaskCount).toBe(0), 1_000);
 });
+
+test('waits for a network change, without a retry timer, while no endpoint suits the network', async () => {
+  const { phone } = await startLive();
+
+  phone.platform.network.set(FAKE_NETWORKS.mobileData);
+
+  await phone.waitForStatus({ state: 'offline' });
+  expect(phone.connection.status.get()).toEqual({ state: 'offline', cause: 'noEndpoint', retryAtMs: null });
+});
+
+test('loads the registries again after a failure', async () => {
+  const { hub, phone } = await startLive();
+  hub.core.commands.remove('config/floor_registry/list');
+  phone.connection.reconnect();
+  await waitUntil(() => expect(phone.runtime.log.entries.get().at(-1).message).toContain('Loading the registries'));
+  hub.core.commands.add('config/floor_registry/list', {}, () => []);
+
+  phone.platform.scheduler.advance(10_000);
+
+  await waitUntil(() => expect(phone.connection.home.get().floors).toEqual([]));
+});

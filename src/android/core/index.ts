@@ -13,10 +13,12 @@ import { createTransport } from './transport';
 /** Call once per process: the adapters keep their native listeners until the process ends. */
 export function createAndroidCorePlatform(): CorePlatform {
   const isForeground = observeForeground();
+  // Created before the scheduler, so that the network state is renewed before a timer's callback runs.
+  const network = observeNetwork(isForeground);
   return {
     scheduler: createScheduler(),
     transport: createTransport(),
-    network: observeNetwork(isForeground),
+    network,
     isForeground,
     databases: createDatabaseProvider(),
     secureStorage: createSecureStorage(),

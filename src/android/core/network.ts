@@ -15,8 +15,9 @@ export function observeNetwork(isForeground: Observable<boolean>): Observable<Ne
   }
 
   CompanionCore.addListener('onNetworkChange', refreshState);
-  // A command can resume a frozen process before the network callbacks that it missed are delivered.
+  // A command or a timer can resume a frozen process before the network callbacks that it missed are delivered.
   CompanionCore.addListener('onCommand', refreshState);
+  CompanionCore.addListener('onTimer', refreshState);
   // No callback reports that the SSID became readable, but a permission prompt ends with a resumed Activity.
   isForeground.subscribe(() => {
     if (isForeground.get()) refreshState();
