@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
+import type { CommandSender } from './command-sender';
 import type { Command } from './socket';
 
 export interface Pipeline {
@@ -18,7 +19,7 @@ const pipelineSchema = z.object({
   tts_engine: engineSchema,
 });
 
-export async function fetchPipelines(sender: { sendCommand(command: Command): Promise<unknown> }): Promise<Pipeline[]> {
+export async function fetchPipelines(sender: CommandSender): Promise<Pipeline[]> {
   const result = await sender.sendCommand({ type: 'assist_pipeline/pipeline/list' });
   if (!isObject(result)) return [];
   return parseEach(pipelineSchema, result.pipelines).map(({ id, name, stt_engine, tts_engine }) => ({

@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
 import { parseResponse } from '../common/parse';
-import type { HubSocket } from './socket';
-
-type CommandSender = Pick<HubSocket, 'sendCommand'>;
+import type { CommandSender } from './command-sender';
 
 /** The hub connects to the camera before it answers. */
 const STREAM_TIMEOUT_MS = 30_000;

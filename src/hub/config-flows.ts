@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { AppError } from '../common/app-error';
 import { isObject, parseEach, parseJson, parseResponse } from '../common/parse';
+import type { CommandSender } from './command-sender';
 import { fetchConfigEntries } from './devices';
-import type { CommandSender } from './history';
 import type { RestRequest } from './rest';
 
 /** A step can wait for a device to answer. */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach, parseResponse } from '../common/parse';
-import type { CommandSender } from './history';
+import type { CommandSender } from './command-sender';
 
 export interface HubDevice {
   id: string;

@@ -1,11 +1,7 @@
 import { isObject } from '../common/parse';
-import type { Command } from './socket';
+import type { CommandSender } from './command-sender';
 
 const HISTORY_TIMEOUT_MS = 60_000;
-
-export interface CommandSender {
-  sendCommand(command: Command, timeoutMs?: number): Promise<unknown>;
-}
 
 export interface TimeRange {
   startMs: number;

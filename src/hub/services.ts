@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { isObject } from '../common/parse';
-import type { Command } from './socket';
+import type { CommandSender } from './command-sender';
 import { fetchTranslations, type Translations } from './translations';
 
 /** Any one entry must be supported. An entry that is a list needs all of its bits. */
@@ -61,7 +61,7 @@ function parseFields(
 }
 
 /** Keeps the services of `domain` that do not exist only to return data. */
-export function parseServices(result: unknown, domain: string, translations: Translations): ServiceDescription[] {
+function parseServices(result: unknown, domain: string, translations: Translations): ServiceDescription[] {
   const services = isObject(result) && isObject(result[domain]) ? result[domain] : {};
   return Object.entries(services).flatMap(([service, value]) => {
     const description = serviceSchema.safeParse(value).data;
@@ -80,7 +80,7 @@ export function parseServices(result: unknown, domain: string, translations: Tra
 }
 
 export async function fetchServices(
-  sender: { sendCommand(command: Command): Promise<unknown> },
+  sender: CommandSender,
   domain: string,
   locale: string,
 ): Promise<ServiceDescription[]> {

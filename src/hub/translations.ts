@@ -1,10 +1,10 @@
 import { isObject } from '../common/parse';
-import type { Command } from './socket';
+import type { CommandSender } from './command-sender';
 
 export type Translations = Record<string, string>;
 
 /** Maps a BCP 47 locale to the hub's language code. The hub falls back to English for an unknown one. */
-export function getHubLanguage(locale: string): string {
+function getHubLanguage(locale: string): string {
   if (/^zh-(Hant|TW|HK|MO)/.test(locale)) return 'zh-Hant';
   if (locale.startsWith('zh')) return 'zh-Hans';
   if (locale === 'pt-BR' || locale === 'en-GB') return locale;
@@ -12,7 +12,7 @@ export function getHubLanguage(locale: string): string {
 }
 
 export async function fetchTranslations(
-  sender: { sendCommand(command: Command): Promise<unknown> },
+  sender: CommandSender,
   { locale, category, integration }: { locale: string; category: string; integration?: string[] },
 ): Promise<Translations> {
   const language = getHubLanguage(locale);

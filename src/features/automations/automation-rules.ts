@@ -1,6 +1,6 @@
 import { type EntityState, formatAge, getStringAttribute, isAvailable } from '../../entities';
+import type { CommandSender } from '../../hub/command-sender';
 import { fetchUniqueId } from '../../hub/devices';
-import type { CommandSender } from '../../hub/history';
 
 export type AutomationDomain = 'automation' | 'scene' | 'script';
 

@@ -60,11 +60,11 @@ export function createListItems(
   grouping: Grouping,
   problems: ReadonlyMap<string, DeviceProblem>,
 ): DeviceListItem[] {
-  const troubled: DeviceEntry[] = [];
+  const problemDevices: DeviceEntry[] = [];
   const groups = new Map<string | undefined, DeviceEntry[]>();
   for (const device of devices) {
     if (problems.has(device.id)) {
-      troubled.push(device);
+      problemDevices.push(device);
       continue;
     }
     const title = grouping === 'area' ? device.areaName : device.integrationName;
@@ -72,7 +72,9 @@ export function createListItems(
     members.push(device);
     groups.set(title, members);
   }
-  troubled.sort((first, second) => getProblemRank(problems.get(first.id)) - getProblemRank(problems.get(second.id)));
+  problemDevices.sort(
+    (first, second) => getProblemRank(problems.get(first.id)) - getProblemRank(problems.get(second.id)),
+  );
 
   const items: DeviceListItem[] = [];
   function addGroup(title: string, members: DeviceEntry[] = []): void {
@@ -84,7 +86,7 @@ export function createListItems(
     });
   }
 
-  addGroup('Needs attention', troubled);
+  addGroup('Needs attention', problemDevices);
   const titles = [...groups.keys()].filter((title) => title !== undefined);
   for (const title of titles.sort((first, second) => first.localeCompare(second))) addGroup(title, groups.get(title));
   addGroup(grouping === 'area' ? 'No area' : 'Other', groups.get(undefined));

@@ -1,5 +1,5 @@
+import type { CommandSender } from '../../hub/command-sender';
 import {
-  type CommandSender,
   fetchStateRows,
   fetchStatisticRows,
   type StateRows,

@@ -1,4 +1,5 @@
-import { type CommandSender, fetchStateRows, fetchStatisticRows } from '../../hub/history';
+import type { CommandSender } from '../../hub/command-sender';
+import { fetchStateRows, fetchStatisticRows } from '../../hub/history';
 import type { Scheduler } from '../../platform/core';
 import { DAY_MS } from './periods';
 import { createStateSeries, createStatisticSeries, type Series } from './series';

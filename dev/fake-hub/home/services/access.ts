@@ -11,7 +11,7 @@ import {
 } from './definition';
 
 /** The code of every lock and alarm panel that has a `code_format`. */
-export const ACCESS_CODE = '1234';
+const ACCESS_CODE = '1234';
 
 const POSITION_FEATURE = 4;
 

@@ -4,7 +4,7 @@ import type { Scheduler } from '../../../platform/core';
 import type { Throttle } from '../../controls';
 
 /** After the last call is confirmed, a device can still report the values of earlier ones for this long. */
-export const SETTLE_TIME_MS = 1_500;
+const SETTLE_TIME_MS = 1_500;
 
 export interface SendOptions {
   /** Resolves with whether the hub confirmed the call. */
