@@ -1,3 +1,4 @@
+import { signInAs } from '../../../test/support/sign-in';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
 import { fetchPipelines } from '../../hub/assist';
@@ -30,6 +31,16 @@ test('shows the reply while it streams', async () => {
 
   await waitForState({ phase: 'idle' });
   expect([...partialReplies]).toEqual(['', 'Which', 'Which device?']);
+});
+
+test("clears the previous user's messages when another user signs in", async () => {
+  const { phone, conversation, pipeline, waitForState } = await startConversation();
+  conversation.sendText('Turn on the floor lamp', pipeline);
+  await waitForState({ phase: 'idle' });
+
+  await signInAs(phone, { username: 'member', password: 'member' });
+
+  expect(conversation.state.get().messages).toEqual([]);
 });
 
 test('plays the reply to a spoken request from the hub', async () => {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { Core } from '../../runtime/core';
 import type { Collection } from '../../storage/collection';
+import { watchUserChanges } from '../servers/service';
 import { Conversation } from './conversation';
 
 const pipelineChoiceSchema = z.object({ id: z.string(), serverId: z.string(), pipelineId: z.string() });
@@ -8,27 +9,31 @@ const pipelineChoiceSchema = z.object({ id: z.string(), serverId: z.string(), pi
 export interface AssistService {
   /** By server id. Without a record, the hub's preferred pipeline is used. */
   pipelineChoices: Collection<z.infer<typeof pipelineChoiceSchema>>;
-  /** Each user of each server has one conversation for the life of the process. */
+  /** One for each server, in memory only. It is cleared when another user signs in. */
   getConversation(serverId: string): Conversation;
 }
 
-export function createAssistService({ platform, connections, records, cleanups }: Core): AssistService {
+export function createAssistService(core: Core): AssistService {
+  const { platform, connections, records, cleanups } = core;
   const conversations = new Map<string, Conversation>();
 
   function getConversation(serverId: string): Conversation {
-    const connection = connections.get(serverId);
-    const key = `${serverId}/${connection.access.getServer().userId}`;
-    const conversation = conversations.get(key) ?? new Conversation(platform, connection);
-    conversations.set(key, conversation);
+    const conversation = conversations.get(serverId) ?? new Conversation(platform, connections.get(serverId));
+    conversations.set(serverId, conversation);
     return conversation;
   }
 
-  // The microphone and the speaker are used only while the app is visible.
-  const cancelAll = (): void => conversations.forEach((conversation) => conversation.cancel());
+  function removeConversation(serverId: string): void {
+    conversations.get(serverId)?.clear();
+    conversations.delete(serverId);
+  }
+
   cleanups.add(
-    cancelAll,
+    connections.onConnection((connection) => () => removeConversation(connection.serverId)),
+    watchUserChanges(core, (serverId) => conversations.get(serverId)?.clear()),
+    // The microphone and the speaker are used only while the app is visible.
     platform.isForeground.subscribe(() => {
-      if (!platform.isForeground.get()) cancelAll();
+      if (!platform.isForeground.get()) conversations.forEach((conversation) => conversation.cancel());
     }),
   );
 

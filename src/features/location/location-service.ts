@@ -7,6 +7,7 @@ import type { LocationEvent, LocationFix } from '../../platform/location';
 import type { Core } from '../../runtime/core';
 import type { Collection } from '../../storage/collection';
 import { SyncLoop } from '../sensors/service';
+import { watchUserChanges } from '../servers/service';
 import { MAX_GEOFENCE_COUNT, parseGeofenceId } from './geofences';
 import { LocationMonitor } from './location-monitor';
 import {
@@ -47,6 +48,7 @@ export class LocationService {
     this.monitor = new LocationMonitor(core, () => this.getActiveSettings());
     this.loop = new SyncLoop(core, 'Sending location', (connection) => this.syncServer(connection));
     cleanups.add(
+      watchUserChanges(core, (serverId) => this.collection.remove(serverId)),
       this.collection.subscribe(() => this.monitor.update()),
       serverRecords.subscribe(() => this.monitor.update()),
       connections.onConnection((connection) => this.followZones(connection)),

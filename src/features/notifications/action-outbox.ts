@@ -8,7 +8,7 @@ import type { AlertPresenter } from './alert-presenter';
 import type { Inbox } from './inbox';
 import { type AlertAction, createEventData } from './payload';
 
-export const ACTION_LIFETIME_MS = 5 * 60_000;
+const ACTION_LIFETIME_MS = 5 * 60_000;
 const RETRY_DELAY_MS = 15_000;
 
 const pendingActionSchema = z.object({

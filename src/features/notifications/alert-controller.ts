@@ -1,13 +1,13 @@
 import { AppError } from '../../common/app-error';
 import { createObservableValue } from '../../common/observable-value';
 import { runWithTimeout } from '../../common/timeout';
+import type { ServerConnection } from '../../connection/server-connection';
 import type { Observable } from '../../platform/core';
 import { type AlertSettings, createAlertSettings } from './alert-settings';
 import { notifySelf } from './notify-self';
 import type { ChannelStatus, PushChannel } from './push-channel';
 import { type QueueSetupResult, removeQueue, setUpQueue } from './queue-setup';
 import { type DeliveryDependencies, ServerDelivery } from './server-delivery';
-import type { ServerConnection } from '../../connection/server-connection';
 
 const SESSION_TIMEOUT_MS = 10_000;
 const TEST_ALERT_TIMEOUT_MS = 10_000;

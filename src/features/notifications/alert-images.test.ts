@@ -79,3 +79,13 @@ test('deletes the image with its alert', async () => {
 
   expect([...phone.platform.notifications.images.savedIds]).toEqual([]);
 });
+
+test('deletes the image with its server', async () => {
+  const { phone } = await sendImageAlert('/media/local/door.png');
+  const { images } = phone.platform.notifications;
+  await waitUntil(() => expect(images.savedIds.size).toBe(1));
+
+  await phone.runtime.servers.deleteServer(phone.serverId);
+
+  await waitUntil(() => expect(images.savedIds.size).toBe(0));
+});

@@ -10,7 +10,7 @@ import type { Inbox } from './inbox';
 import { parseWebTarget, type WebTarget } from './links';
 import { parseOptions } from './payload';
 
-export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const SIGNATURE_LIFETIME_SECONDS = 60;
 

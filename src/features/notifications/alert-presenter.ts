@@ -14,6 +14,10 @@ const IMPORTANCE_RANKS = { min: 0, low: 1, default: 2, high: 3 };
 /** What a screen needs to show an alert. */
 export type ShownAlert = TrayNotification & { serverId: string };
 
+function getProblemTrayId(serverId: string, key: string): string {
+  return `${serverId}/problem/${key}`;
+}
+
 /** Puts stored alerts in the tray. */
 export class AlertPresenter {
   readonly onShown = new Emitter<ShownAlert>();
@@ -52,9 +56,11 @@ export class AlertPresenter {
 
   /** Reports a failure of the app itself. It replaces the previous report with the same `key`. */
   showProblem(serverId: string, key: string, { title, message }: { title: string; message: string }): void {
-    const { log, platform } = this.core;
+    const { log, platform, serverRecords } = this.core;
+    // A request can fail after its server was deleted.
+    if (!serverRecords.getById(serverId)) return;
     const notification: TrayNotification = {
-      id: `${serverId}/problem/${key}`,
+      id: getProblemTrayId(serverId, key),
       alertId: '',
       title,
       message,
@@ -66,6 +72,14 @@ export class AlertPresenter {
       alertsOnce: true,
     };
     log.catchErrors('Showing a delivery problem', platform.notifications.tray.show(notification));
+  }
+
+  hideProblem(serverId: string, key: string): void {
+    const { log, platform } = this.core;
+    log.catchErrors(
+      'Removing a delivery problem',
+      platform.notifications.tray.cancel([getProblemTrayId(serverId, key)]),
+    );
   }
 
   /** The text does not wait for the image. */

@@ -1,3 +1,4 @@
+import { startStateChanges, stopStateChanges } from '../../../test/real-hub/state-changes';
 import {
   enableAlerts,
   enableQueue,
@@ -8,7 +9,9 @@ import {
   removeQueueAfterTest,
   sendAlert,
 } from '../../../test/support/alerts';
-import { startTestHub } from '../../../test/support/test-hub';
+import { putBinding } from '../../../test/support/binding-fixtures';
+import { FaultyLink } from '../../../test/support/faulty-link';
+import { startTestHub, type TestHub } from '../../../test/support/test-hub';
 import { startPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
 
@@ -46,4 +49,31 @@ test('missed alerts: one that could not be stored is not confirmed, and returns 
 
   // The hub waits 10 s for the confirmation.
   await waitUntil(() => expect(getInboxMessages(phone)).toEqual(['Leak']), 30_000);
+});
+
+/** The socket's bytes during 150 state changes at 50 a second. */
+async function measureBytes(hub: TestHub, link: FaultyLink): Promise<number> {
+  const changes = await hub.recordEvents('state_changed');
+  const startByteCount = link.byteCount;
+  await startStateChanges(hub, { entityIds: ['sensor.load'], changesPerSecond: 50, durationSeconds: 60 });
+  await waitUntil(() => expect(changes.length).toBeGreaterThanOrEqual(150), 30_000);
+  await stopStateChanges(hub);
+  return link.byteCount - startByteCount;
+}
+
+test('in the background with a widget, the socket carries at least 100 times fewer bytes', async () => {
+  const hub = await startTestHub();
+  const link = new FaultyLink();
+  const phone = await startPhone(hub, 'member', { transport: link });
+  await enableAlerts(phone);
+  putBinding(phone.runtime, 'actionWidget', hub.entityIds.switch);
+  const fullByteCount = await measureBytes(hub, link);
+  phone.platform.isForeground.set(false);
+  await phone.connection.sendCommand({ type: 'auth/current_user' });
+
+  const backgroundByteCount = await measureBytes(hub, link);
+
+  expect(fullByteCount).toBeGreaterThan(10_000);
+  expect(backgroundByteCount * 100).toBeLessThanOrEqual(fullByteCount);
+  expect(getController(phone).status.get()).toEqual({ state: 'open' });
 });

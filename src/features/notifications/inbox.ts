@@ -86,10 +86,10 @@ export class Inbox {
   }
 
   /** Removes what the tray and the file system hold for a server whose alerts are deleted. */
-  async removeServerRemains(serverId: string): Promise<void> {
+  async removeTrayEntriesAndImages(serverId: string): Promise<void> {
     const { tray } = this.core.platform.notifications;
-    this.pruneImages();
     await tray.cancel((await tray.getShownIds()).filter((id) => id.startsWith(`${serverId}/`)));
+    this.pruneImages();
   }
 
   private cancelInTray(alerts: readonly Alert[]): void {

@@ -9,6 +9,7 @@ import {
   waitUntilListening,
 } from '../../../test/support/alerts';
 import { FaultyLink } from '../../../test/support/faulty-link';
+import { signInAs } from '../../../test/support/sign-in';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
 import type { FakeHub } from '../../../dev/fake-hub';
@@ -93,6 +94,16 @@ describe('the Alerts switch', () => {
     hub.revokeTokens();
 
     await waitUntil(() => expect(tray.notifications.get()).toMatchObject([{ title: 'Alerts have stopped' }]));
+  });
+
+  test('removes the report of an ended session from the tray after signing in again', async () => {
+    const { hub, phone, tray } = await startListening();
+    hub.revokeTokens();
+    await waitUntil(() => expect(tray.notifications.get()).toHaveLength(1));
+
+    await signInAs(phone, { username: 'member', password: 'member' });
+
+    await waitUntil(() => expect(tray.notifications.get()).toEqual([]));
   });
 
   test('records when a phone without a queue was unreachable', async () => {
@@ -203,6 +214,21 @@ describe('actions', () => {
     expect(getAlerts(phone)[0]?.response?.state).toBe('uncertain');
     expect(sendOnce).toHaveBeenCalledTimes(1);
   });
+});
+
+test('an action that fails after its server was deleted leaves nothing in the tray', async () => {
+  const { hub, phone, tray } = await startListening();
+  await hub.sendNotification(LEAK_ALERT);
+  const notification = await findInTray(phone, LEAK_ALERT.message);
+  jest.spyOn(phone.connection.webhook, 'sendOnce').mockImplementation(async () => {
+    await phone.runtime.servers.deleteServer(phone.serverId);
+    await waitUntil(async () => expect(await tray.getShownIds()).toEqual([]));
+    throw new Error('The reply was lost.');
+  });
+
+  await tray.pressAction(notification, 'Close valve');
+
+  expect(tray.notifications.get()).toEqual([]);
 });
 
 describe('in the background', () => {

@@ -86,7 +86,7 @@ export function createNotificationService(
     deviceHealth.set({ isBatteryExempt: pushService.isBatteryExempt(), blockedChannelNames });
   }
 
-  /** A new push token hides the previous user's missed alerts, and the new user answers the queue's question anew. */
+  /** A new push token hides the previous user's missed alerts, and the new user gives each consent anew. */
   async function clearPreviousUsers(): Promise<void> {
     for (const { id, userId } of serverRecords.get()) {
       const previousUserId = settings.getById(id)?.userId ?? userId;
@@ -96,9 +96,16 @@ export function createNotificationService(
         receipts.remove(id);
         outbox.removeByServer(id);
         const pushToken = createPushToken(core);
-        settings.update(id, { userId, pushToken, keepsAlerts: null, lastReachableMs: null, outages: [] });
+        settings.update(id, {
+          userId,
+          pushToken,
+          keepsAlerts: null,
+          loadsExternalImages: false,
+          lastReachableMs: null,
+          outages: [],
+        });
       });
-      await inbox.removeServerRemains(id);
+      await inbox.removeTrayEntriesAndImages(id);
     }
   }
 
@@ -113,7 +120,7 @@ export function createNotificationService(
     const dependencies = { ...services, core, inbox, receipts, presenter, settings };
     const controller = new AlertController(dependencies, connection, createChannel(core, connection));
     controllers.set(serverId, controller);
-    const unsubscribe = status.subscribe(() => {
+    const unsubscribeFromStatus = status.subscribe(() => {
       if (isOnline(status.get())) outbox.flush();
       // With the app closed, nothing else would tell the user.
       if (status.get().state === 'authFailed' && settings.getById(serverId)?.isEnabled) {
@@ -123,12 +130,16 @@ export function createNotificationService(
         });
       }
     });
+    const unsubscribeFromChannel = controller.status.subscribe(() => {
+      if (controller.status.get().state === 'open') presenter.hideProblem(serverId, 'session');
+    });
     return () => {
-      unsubscribe();
+      unsubscribeFromStatus();
+      unsubscribeFromChannel();
       controller.stop();
       controllers.delete(serverId);
       const isDeleted = !serverRecords.getById(serverId);
-      if (isDeleted) log.catchErrors("Removing a deleted server's alerts", inbox.removeServerRemains(serverId));
+      if (isDeleted) log.catchErrors("Removing a deleted server's alerts", inbox.removeTrayEntriesAndImages(serverId));
     };
   }
 

@@ -11,6 +11,7 @@ import {
 import type { Observable } from '../../platform/core';
 import type { Core } from '../../runtime/core';
 import type { Collection } from '../../storage/collection';
+import { watchUserChanges } from '../servers/service';
 import { getSensorDueMs, type SensorDefinition, type SensorSetting, sensorSettingSchema } from './sensor-setting';
 import { SyncLoop } from './sync-loop';
 
@@ -40,6 +41,7 @@ export class SensorReporter {
     this.collection = core.records.openCollection(collectionName, sensorSettingSchema);
     this.settings = this.collection;
     this.loop = new SyncLoop(core, 'Sending sensors', (connection) => this.syncServer(connection));
+    core.cleanups.add(watchUserChanges(core, (serverId) => this.disableAll(serverId)));
   }
 
   getSetting(serverId: string, key: string): SensorSetting | undefined {
@@ -83,6 +85,14 @@ export class SensorReporter {
     });
     if (isForced) this.forcedServerIds.add(serverId);
     await this.loop.run(serverId);
+  }
+
+  /** The next sync marks the sensors unavailable, since the hub keeps their values across registrations. */
+  private disableAll(serverId: string): void {
+    const changes = { isEnabled: false, isPermissionDenied: false, latest: null, sent: null };
+    this.core.records.runTransaction(() => {
+      for (const { key } of this.definitions) this.collection.update(getSettingId(serverId, key), changes);
+    });
   }
 
   private async syncServer(connection: ServerConnection): Promise<number | null> {

@@ -1,12 +1,12 @@
 import type { FakeHub } from '../../../dev/fake-hub';
-import { runLoginFlow } from '../../../dev/preview/login-flow';
+import { enableAlerts, findInTray, getTrayMessages } from '../../../test/support/alerts';
+import { putBinding } from '../../../test/support/binding-fixtures';
+import { signInAs } from '../../../test/support/sign-in';
 import { startFakeHub, startPhone, TestPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
-import { createAuthorization } from '../../hub/authorization';
-import { findSavedHub } from './find-hub';
-import { completeSignIn } from './sign-in';
-import { signInAgain } from './sign-in-again';
 
+const ADMIN = { username: 'admin', password: 'admin' };
+const MEMBER = { username: 'member', password: 'member' };
 const LAMP_ID = 'light.living_room_floor_lamp';
 const CLOUD_URL = 'https://relay.example.com';
 
@@ -14,14 +14,6 @@ async function startConnectedPhone(role: 'admin' | 'member' = 'admin') {
   const hub = await startFakeHub();
   const phone = await startPhone(hub, role);
   return { hub, phone, serverId: phone.serverId, server: phone.connection.access.getServer() };
-}
-
-async function signInAs({ runtime, platform, serverId }: TestPhone, username: string): Promise<void> {
-  const target = await findSavedHub(runtime, serverId);
-  const authorization = await createAuthorization(platform, target.address);
-  const login = { username, password: username };
-  const redirectUrl = await runLoginFlow(platform.transport.fetch, authorization.authorizeUrl, login);
-  await signInAgain(runtime, serverId, await completeSignIn(runtime, target, authorization, redirectUrl ?? ''), target);
 }
 
 function countRefreshTokens(hub: FakeHub): number {
@@ -55,7 +47,7 @@ describe('signing in again', () => {
     phone.runtime.favourites.add(serverId, LAMP_ID);
     await phone.runtime.servers.signOut(serverId);
 
-    await signInAs(phone, 'admin');
+    await signInAs(phone, ADMIN);
 
     await phone.waitForStatus({ state: 'local' });
     expect(phone.connection.access.getServer().registrationId).toBe(server.registrationId);
@@ -66,7 +58,7 @@ describe('signing in again', () => {
     const { hub, phone, serverId, server } = await startConnectedPhone();
     await phone.runtime.servers.signOut(serverId);
 
-    await signInAs(phone, 'member');
+    await signInAs(phone, MEMBER);
 
     expect(phone.connection.entities.get(LAMP_ID)).toBeUndefined();
     expect(phone.connection.access.getServer().registrationId).not.toBe(server.registrationId);
@@ -82,7 +74,7 @@ describe('signing in again', () => {
     phone.platform.transport.records.length = 0;
     phone.startProcess({ isForeground: true });
 
-    await signInAs(phone, 'admin');
+    await signInAs(phone, ADMIN);
 
     await phone.waitForStatus({ state: 'local' });
     expect(otherHub.registrations).toHaveLength(1);
@@ -96,7 +88,7 @@ describe('signing in again', () => {
     await phone.platform.secureStorage.deleteItem(`server.${serverId}`);
     phone.startProcess({ isForeground: true });
 
-    await signInAs(phone, 'admin');
+    await signInAs(phone, ADMIN);
 
     await waitUntil(() => expect(phone.connection.status.get().state).toBe('local'));
   });
@@ -133,6 +125,32 @@ describe('deleting', () => {
 
     expect(result).toEqual({ isRegistrationDeleted: false, isTokenRevoked: false });
     expect([...phone.platform.store.keys()].filter((key) => key.includes(serverId))).toEqual([]);
+  });
+
+  test("keeps another server's tray entries, geofences and widgets", async () => {
+    const phone = new TestPhone();
+    const { location, widgets } = phone.platform;
+    const addServerWithFeatures = async (name: string): Promise<string> => {
+      const hub = await startFakeHub();
+      const serverId = await phone.addServer(hub);
+      await phone.runtime.location.setMode(serverId, 'zonesOnly');
+      putBinding(phone.runtime, 'actionWidget', LAMP_ID, { label: name });
+      await enableAlerts(phone);
+      await hub.sendNotification({ message: name });
+      await findInTray(phone, name);
+      return serverId;
+    };
+    const keptId = await addServerWithFeatures('Home');
+    const deletedId = await addServerWithFeatures('Cabin');
+    await waitUntil(() => expect(location.geofences).toHaveLength(4));
+
+    await phone.runtime.servers.deleteServer(deletedId);
+
+    await waitUntil(() => {
+      expect(getTrayMessages(phone)).toEqual(['Home']);
+      expect(location.geofences.map(({ id }) => id)).toEqual([`${keptId}/zone.home`, `${keptId}/zone.work`]);
+      expect(widgets.snapshot.get()?.actionWidgets).toMatchObject([{ label: 'Home' }]);
+    });
   });
 
   test("keeps another server's records", async () => {

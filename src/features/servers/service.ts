@@ -10,6 +10,8 @@ import { deleteServer, type DeletionResult, signOut, type SignOutResult } from '
 import type { ServerSettings } from './server-form';
 import type { SignIn } from './sign-in';
 
+export { watchUserChanges } from './watch-user-changes';
+
 export interface ServerService {
   /** The hub that is being added. It is not a route parameter, so that a link cannot choose where the user signs in. */
   pendingTarget: ObservableValue<HubTarget | null>;
