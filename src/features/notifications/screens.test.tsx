@@ -106,6 +106,21 @@ test('a tap in the tray opens the clickAction in the browser', async () => {
   await waitUntil(() => expect(phone.platform.device.openedUrls.get()).toEqual([`${hub.url}/lovelace/cameras`]));
 });
 
+test("a tap on another server's alert opens its entity and keeps the selected server", async () => {
+  const hub = await startFakeHub();
+  const phone = await startPhone(hub);
+  await enableAlerts(phone);
+  hub.setState('sensor.cabin_level', '7', { friendly_name: 'Cabin level' });
+  const selectedServerId = await phone.addServer(await startFakeHub());
+  await renderApp(phone, '/inbox');
+  await hub.sendNotification({ message: 'Low', data: { clickAction: 'entityId:sensor.cabin_level' } });
+
+  await phone.platform.notifications.tray.press(await findInTray(phone, 'Low'));
+
+  expect(await screen.findByText('Cabin level')).toBeOnTheScreen();
+  expect(phone.serverId).toBe(selectedServerId);
+});
+
 test("the inbox lists the hub's persistent notifications, and unsubscribes in the background", async () => {
   const { hub, phone } = await openApp('/inbox');
   const service_data = { title: 'New devices', message: 'See [them](/config).' };

@@ -4,6 +4,7 @@ import { AppError } from '../../common/app-error';
 import { useRuntime } from '../../runtime/context';
 import type { Runtime } from '../../runtime/create-runtime';
 import { type Overlays, useOverlays } from '../../ui';
+import { getEntityRoute } from '../links/service';
 import type { Alert } from './alert';
 import type { OpenRequest } from './alert-interactions';
 import { parseLink } from './links';
@@ -42,8 +43,7 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
       case 'inbox':
         return openInbox();
       case 'entity':
-        runtime.preferences.update({ selectedServerId: serverId });
-        return router.push(`/entity/${link.entityId}`);
+        return router.push(getEntityRoute({ serverId, entityId: link.entityId }));
       case 'externalUrl':
         return device.openBrowser(link.url);
       case 'hubPath': {
