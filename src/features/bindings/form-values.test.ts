@@ -101,3 +101,24 @@ test.each<[FieldInput, string, unknown]>([
 ])('reads %j from "%s"', (input, text, expectedResult) => {
   expect(parseFieldText(input, text)).toEqual(expectedResult);
 });
+
+describe('a script', () => {
+  const fields = [createField('minutes', { type: 'number' }), createField('room', { type: 'text' })];
+  const values = { entityId: 'script.water', serviceId: 'script.turn_on', label: 'Water' };
+
+  test('receives its fields as variables', () => {
+    const { call } = createCall({ ...values, texts: { minutes: '5' } }, fields);
+
+    expect(call).toEqual(createServiceCall('script.water', 'turn_on', { variables: { minutes: 5 } }));
+  });
+
+  test('receives no variables when its fields are empty', () => {
+    expect(createCall({ ...values, texts: {} }, fields).call?.data).toEqual({});
+  });
+
+  test('shows its saved variables as fields', () => {
+    const call = createServiceCall('script.water', 'turn_on', { variables: { minutes: 5, room: 'Patio' } });
+
+    expect(createFormValues({ ...values, serverId: 'server', call }).texts).toEqual({ minutes: '5', room: 'Patio' });
+  });
+});

@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { MAX_LABEL_LENGTH } from '../../actions/binding';
+import { isObject } from '../../common/parse';
 import { getDomain, type ServiceCall } from '../../entities';
 import type { BindingDraft } from './binding-records';
 import { formatFieldValue, parseFieldText } from './field-values';
-import type { ServiceField } from './service-options';
+import { RUN_SCRIPT_SERVICE_ID, type ServiceField } from './service-options';
 
 /** The `serviceId` of a binding that runs the entity's default action. */
 export const DEFAULT_SERVICE_ID = '';
@@ -29,8 +30,19 @@ function getServiceId(call: ServiceCall | null | undefined): string {
   return call ? `${call.domain}.${call.service}` : DEFAULT_SERVICE_ID;
 }
 
+/** Returns the values of `call` by field key. */
+function getFieldValues(call: ServiceCall | null | undefined): ServiceCall['data'] {
+  const values = getServiceId(call) === RUN_SCRIPT_SERVICE_ID ? call?.data.variables : call?.data;
+  return isObject(values) ? values : {};
+}
+
+function createServiceData(serviceId: string, fieldValues: ServiceCall['data']): ServiceCall['data'] {
+  const hasVariables = serviceId === RUN_SCRIPT_SERVICE_ID && Object.keys(fieldValues).length > 0;
+  return hasVariables ? { variables: fieldValues } : fieldValues;
+}
+
 export function createFormValues(saved?: BindingDraft): FormValues {
-  const texts = Object.entries(saved?.call?.data ?? {}).map(([key, value]) => [key, formatFieldValue(value)]);
+  const texts = Object.entries(getFieldValues(saved?.call)).map(([key, value]) => [key, formatFieldValue(value)]);
   return {
     entityId: saved?.entityId ?? '',
     serviceId: getServiceId(saved?.call),
@@ -51,11 +63,11 @@ export function createCall(
   const errors: Record<string, string> = {};
   if (serviceId === DEFAULT_SERVICE_ID) return { call: null, errors };
   const savedCall = saved?.entityId === entityId && getServiceId(saved.call) === serviceId ? saved.call : null;
-  const data = { ...savedCall?.data };
+  const values = { ...getFieldValues(savedCall) };
 
   for (const { key, input, isRequired } of fields) {
-    if (key in data && texts[key] === formatFieldValue(data[key])) continue;
-    delete data[key];
+    if (key in values && texts[key] === formatFieldValue(values[key])) continue;
+    delete values[key];
     const text = texts[key]?.trim();
     if (!text) {
       if (isRequired) errors[key] = 'This is required.';
@@ -63,11 +75,12 @@ export function createCall(
     }
     const parsedField = parseFieldText(input, text);
     if ('error' in parsedField) errors[key] = parsedField.error;
-    else data[key] = parsedField.value;
+    else values[key] = parsedField.value;
   }
 
   const domain = getDomain(serviceId);
   const target = savedCall?.target ?? { entity_id: entityId };
+  const data = createServiceData(serviceId, values);
   return { call: { domain, service: serviceId.slice(domain.length + 1), target, data }, errors };
 }
 

@@ -10,6 +10,9 @@ import {
 import type { FeatureFilter, FieldDescription, ServiceDescription } from '../../hub/services';
 import type { FieldInput, FieldOption } from './field-values';
 
+/** Its fields are the script's variables, which the call holds under `variables`. */
+export const RUN_SCRIPT_SERVICE_ID = 'script.turn_on';
+
 const GROUP_SERVICES = ['turn_on', 'turn_off', 'toggle'];
 const SIMPLE_INPUT_TYPES = ['duration', 'time', 'date', 'datetime'] as const;
 const BOOLEAN_OPTIONS = [
@@ -120,17 +123,25 @@ function createField(entity: EntityState, field: FieldDescription): ServiceField
   };
 }
 
+/** The hub describes a script's variables as the fields of the service that is named after the script. */
+function findScriptVariables(script: EntityState, descriptions: ServiceDescription[]): FieldDescription[] {
+  return descriptions.find(({ domain, service }) => `${domain}.${service}` === script.entityId)?.fields ?? [];
+}
+
 /** The services that `entity` supports, with the fields that apply to it. A code is asked for at each use instead. */
 export function listServiceOptions(entity: EntityState, descriptions: ServiceDescription[]): ServiceOption[] {
   const isSupported = ({ domain, service, hasTarget, entityFilters }: ServiceDescription): boolean =>
     (domain === entity.domain ? hasTarget : GROUP_SERVICES.includes(service)) &&
     (entityFilters.length === 0 || entityFilters.some((filter) => supportsFeatures(entity, filter.supported_features)));
 
-  return descriptions.filter(isSupported).map(({ domain, service, name, fields }) => ({
-    id: `${domain}.${service}`,
-    label: name ?? getServiceLabel({ domain, service, target: {}, data: {} }),
-    fields: fields
-      .filter((field) => field.key !== 'code' && isFieldSupported(entity, field))
-      .map((field) => createField(entity, field)),
-  }));
+  return descriptions.filter(isSupported).map(({ domain, service, name, fields }) => {
+    const id = `${domain}.${service}`;
+    return {
+      id,
+      label: name ?? getServiceLabel({ domain, service, target: {}, data: {} }),
+      fields: (id === RUN_SCRIPT_SERVICE_ID ? findScriptVariables(entity, descriptions) : fields)
+        .filter((field) => field.key !== 'code' && isFieldSupported(entity, field))
+        .map((field) => createField(entity, field)),
+    };
+  });
 }
