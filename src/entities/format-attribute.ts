@@ -48,6 +48,8 @@ const FIXED_UNITS: Table<string> = {
   elevation: '°',
 };
 
+/** Numbers that are not quantities, and so have no digit grouping. */
+const UNGROUPED_NAME_PATTERN = /(^|_)(year|timestamp|id|port|code)$/;
 /** Attributes whose values are states of the entity. */
 const STATE_NAMES = new Set(['hvac_mode', 'operation_mode', 'option', 'condition']);
 /** Attributes whose values are identifiers and not free text. */
@@ -81,6 +83,7 @@ function getUnit(entity: EntityState, name: string, context: DisplayContext): st
 function formatNumberValue(entity: EntityState, name: string, value: number, context: DisplayContext): string {
   const { locale } = context;
   if (name === 'brightness' && entity.domain === 'light') return formatPercent((value / 255) * 100, locale);
+  if (UNGROUPED_NAME_PATTERN.test(name)) return String(value);
   if (name === 'volume_level') return formatPercent(value * 100, locale);
   if (name === 'media_duration' || name === 'media_position') return formatDuration(value);
   if (name === 'latitude' || name === 'longitude') return formatNumber(value, locale, COORDINATE_PRECISION);

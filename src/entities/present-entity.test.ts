@@ -26,6 +26,8 @@ describe('summary and tone', () => {
     ['timer', 'paused', { remaining: '0:04:10' }, 'Paused · 4 min 10 s', 'transition'],
     ['update', 'on', { in_progress: true, update_percentage: 30 }, 'Installing · 30 %', 'transition'],
     ['todo', '1', {}, '1 item', 'neutral'],
+    ['calendar', 'on', { message: 'Bin day' }, 'Event now · Bin day', 'cool'],
+    ['calendar', 'off', { message: 'Bin day' }, 'No event now', 'neutral'],
     ['aquarium', 'feeding_time', {}, 'Feeding time', 'neutral'],
   ])('%s in state %s with %j reads "%s" in tone %s', (domain, state, attributes, summary, tone) => {
     expect(presentEntity(createTestEntity(domain, state, attributes), context)).toMatchObject({ summary, tone });

@@ -4,6 +4,7 @@ import { getTableValue, type Table } from '../table';
 import { LAWN_MOWER, UPDATE, VACUUM } from './appliances';
 import { AUTOMATION, BUTTON, EVENT, SCENE, SCRIPT } from './automation';
 import { BINARY_SENSOR } from './binary-sensor';
+import { CALENDAR } from './calendar';
 import { CLIMATE, HUMIDIFIER, WATER_HEATER } from './climate';
 import { COVER, VALVE } from './cover';
 import type { DomainDefinition } from './definition';
@@ -21,6 +22,7 @@ export const DOMAIN_DEFINITIONS: Table<DomainDefinition> = {
   automation: AUTOMATION,
   binary_sensor: BINARY_SENSOR,
   button: BUTTON,
+  calendar: CALENDAR,
   camera: CAMERA,
   climate: CLIMATE,
   counter: COUNTER,

@@ -17,6 +17,14 @@ test('names attributes in plain words', () => {
   expect(formatRows({ min_temp: 7, motion_detection: true })).toEqual(['Lowest target: 7 °C', 'Motion detection: Yes']);
 });
 
+test('writes abbreviations in capitals', () => {
+  expect(formatRows({ user_id: 'a1', ip_address: '192.168.1.2' })).toEqual(['User ID: a1', 'IP address: 192.168.1.2']);
+});
+
+test('groups the digits of a quantity, but not of a year or a port', () => {
+  expect(formatRows({ frames: 2027, year: 2027, port: 8123 })).toEqual(['Frames: 2,027', 'Year: 2027', 'Port: 8123']);
+});
+
 test('omits tokens, pictures and attributes without a value', () => {
   expect(formatRows({ access_token: 'abc', entity_picture: '/picture?token=abc', brand: null })).toEqual([]);
 });

@@ -40,7 +40,17 @@ const LABELS = new Map([
   ['gps_accuracy', 'GPS accuracy'],
   ['effect_list', 'Effects'],
   ['source_list', 'Sources'],
+  ['sound_mode_list', 'Sound modes'],
+  ['fan_speed_list', 'Fan speeds'],
+  ['operation_list', 'Modes'],
+  ['activity_list', 'Activities'],
+  ['is_volume_muted', 'Muted'],
+  ['is_closed', 'Closed'],
+  ['particulate_matter_0_1', 'PM0.1'],
+  ['particulate_matter_2_5', 'PM2.5'],
+  ['particulate_matter_10', 'PM10'],
 ]);
+const ABBREVIATION_PATTERN = /\b(id|url|ip|mac|ssid|rssi|uv)\b/gi;
 
 const SECRET_NAME_PATTERN = /token|password|passcode|passphrase|secret|api_?key|(^|_)(pin|psk)$/i;
 const URL_PARAMETER_PATTERN = /([?&][\w-]*(?:token|sig|key|password|secret)[\w-]*=)[^&\s]+/gi;
@@ -55,13 +65,20 @@ function removeSecrets(value: unknown): unknown {
   return Object.fromEntries(publicEntries.map(([name, item]) => [name, removeSecrets(item)]));
 }
 
+function getLabel(name: string): string {
+  return (
+    LABELS.get(name) ??
+    formatIdentifier(name.replace('color', 'colour')).replace(ABBREVIATION_PATTERN, (word) => word.toUpperCase())
+  );
+}
+
 /** Returns the attributes that have a value, in plain words and without credentials. */
 export function getAttributeRows(entity: EntityState, context: DisplayContext): AttributeRow[] {
   return Object.entries(entity.attributes)
     .filter(([name, value]) => value !== null && !DISPLAY_NAMES.has(name) && !SECRET_NAME_PATTERN.test(name))
     .map(([name, value]) => ({
       name,
-      label: LABELS.get(name) ?? formatIdentifier(name.replace('color', 'colour')),
+      label: getLabel(name),
       value: formatAttributeValue(entity, name, removeSecrets(value), context),
     }));
 }

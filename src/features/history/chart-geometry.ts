@@ -7,6 +7,8 @@ export interface ChartScales {
 
 /** Returns three evenly spaced round values, of which the outer two enclose `min` and `max`. */
 export function getGridValues(min: number, max: number): [number, number, number] {
+  // Most quantities that stay at zero, such as a power or a count, cannot be negative.
+  if (min === 0 && max === 0) return [0, 1, 2];
   if (min === max) return [min - 1, min, min + 1];
   const unit = 10 ** Math.floor(Math.log10((max - min) / 2));
   const low = Math.floor(min / unit) * unit;

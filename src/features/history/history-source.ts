@@ -18,6 +18,7 @@ const DOMAINS_WITHOUT_HISTORY = new Set([
   ...['ai_task', 'conversation', 'notify', 'stt', 'tts', 'wake_word'],
 ]);
 const TEMPORAL_SENSOR_CLASSES = new Set(['date', 'timestamp', 'uptime']);
+const MEASUREMENT_DOMAINS = new Set(['sensor', 'air_quality', 'geo_location']);
 const NUMERIC_DOMAINS = new Set(['number', 'input_number', 'counter']);
 const ATTRIBUTE_SOURCES = new Map([
   ['climate', { attribute: 'current_temperature', unit: '°' }],
@@ -40,7 +41,7 @@ export function getHistorySource(entity: EntityState, context: DisplayContext): 
   const unit = getStringAttribute(entity, 'unit_of_measurement');
   const stateClass = getStringAttribute(entity, 'state_class');
   const hasPrecision = context.getDisplayEntry(entity.entityId)?.precision !== undefined;
-  const isMeasurement = domain === 'sensor' && (unit !== null || stateClass !== null || hasPrecision);
+  const isMeasurement = MEASUREMENT_DOMAINS.has(domain) && (unit !== null || stateClass !== null || hasPrecision);
   if (!isMeasurement && !NUMERIC_DOMAINS.has(domain)) return { kind: 'timeline' };
   return { kind: 'numeric', unit, isTotal: stateClass === 'total' || stateClass === 'total_increasing' };
 }

@@ -1,4 +1,5 @@
 import { generateHome } from '../../../dev/fake-hub/home';
+import { createDisplayContext, createTestEntity } from '../../../test/support/entity-fixtures';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
 import { getHistorySource } from './history-source';
 import { loadHistory } from './load-history';
@@ -25,6 +26,12 @@ test.each([
   const { entities, home } = (await startPhone(await startFakeHub())).connection;
 
   expect(getHistorySource(entities.get(entityId)!, home.get())).toEqual(expected);
+});
+
+test('an air quality with a unit is charted as numbers', () => {
+  const entity = createTestEntity('air_quality', '14', { unit_of_measurement: 'μg/m³' });
+
+  expect(getHistorySource(entity, createDisplayContext())).toEqual({ kind: 'numeric', unit: 'μg/m³', isTotal: false });
 });
 
 test.each([

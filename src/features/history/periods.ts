@@ -16,7 +16,7 @@ export const DAY_PERIOD: Period = {
   name: '24 hours',
   durationMs: DAY_MS,
   tickCount: 4,
-  tickFormat: { hour: 'numeric', minute: '2-digit' },
+  tickFormat: DateTime.TIME_SIMPLE,
 };
 
 export const PERIODS: Period[] = [
@@ -32,6 +32,6 @@ export const PERIODS: Period[] = [
 ];
 
 export function formatMoment(timeMs: number, locale: string): string {
-  const format = { weekday: 'short', day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
+  const format = { weekday: 'short', day: 'numeric', month: 'short', ...DateTime.TIME_SIMPLE } as const;
   return DateTime.fromMillis(timeMs, { locale }).toLocaleString(format);
 }

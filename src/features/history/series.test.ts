@@ -131,6 +131,7 @@ test.each([
   [18.2, 22.7, [18, 21, 24]],
   [-3, 1240, [-100, 600, 1300]],
   [5, 5, [4, 5, 6]],
+  [0, 0, [0, 1, 2]],
 ])('the gridlines of %d to %d are %j', (min, max, expected) => {
   expect(getGridValues(min, max)).toEqual(expected);
 });
