@@ -1,9 +1,10 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { encodeSpeech } from '../../dev/fake-hub/assist/fake-speech';
 import { createSpeechPipeline, registerUtterance } from '../real-hub/speech';
+import { pressButton } from '../support/onboarding';
 import { renderApp } from '../support/render-app';
 import { startTestHub } from '../support/test-hub';
-import { startPhone } from '../support/test-phone';
+import { startFakeHub, startPhone } from '../support/test-phone';
 import { waitUntil } from '../support/wait-until';
 
 async function startAssist(role) {
@@ -55,4 +56,20 @@ test('text from the system assistant fills the box and is not sent', async () =>
   await screen.findByRole('button', { name: 'Send', disabled: false });
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(sentence);
   expect(JSON.stringify(phone.platform.transport.records)).not.toContain('assist_pipeline/run');
+});
+
+test('a request goes to the pipeline that the user chose', async () => {
+  const phone = await startPhone(await startFakeHub());
+  await renderApp(phone, '/assist');
+  await screen.findByText('Home Assistant');
+
+  await pressButton('More options');
+  await pressButton(/^Choose an assistant/);
+  await userEvent.press(await screen.findByRole('radio', { name: /^Text only/ }));
+  await fireEvent.changeText(screen.getByLabelText('Message'), 'Turn on the floor lamp');
+  await pressButton('Send');
+
+  const frames = phone.platform.transport.records.flatMap(({ payloads }) => payloads);
+  const runs = frames.filter((frame) => frame.includes('assist_pipeline/run')).map((frame) => JSON.parse(frame));
+  expect(runs).toMatchObject([{ pipeline: 'text' }]);
 });

@@ -33,7 +33,10 @@ export function startShortcutSync(core: Core, favourites: FavouriteService): voi
     const json = JSON.stringify(shortcuts);
     if (json === writtenJson) return;
     writtenJson = json;
-    log.catchErrors('Setting launcher shortcuts', platform.widgets.setShortcuts(shortcuts));
+    platform.widgets.setShortcuts(shortcuts).catch((error: unknown) => {
+      writtenJson = null;
+      log.addError('Setting launcher shortcuts', error);
+    });
   }
 
   cleanups.add(

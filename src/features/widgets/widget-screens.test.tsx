@@ -4,6 +4,7 @@ import { putBinding } from '../../../test/support/binding-fixtures';
 import { renderApp } from '../../../test/support/render-app';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
+import { selectBindings } from '../../actions/binding';
 import { createServiceCall } from '../../entities';
 
 const LIGHT = 'light.living_room_floor_lamp';
@@ -104,6 +105,21 @@ describe('widgets', () => {
     await screen.findByText('You have 10 quick-settings tiles, which is the limit. Delete one to add another.');
   });
 
+  test('a widget moves up without dragging', async () => {
+    const { phone, runtime } = await startApp();
+    putBinding(runtime, 'actionWidget', SWITCH, { label: 'Coffee' });
+    putBinding(runtime, 'actionWidget', LIGHT, { label: 'Lamp' });
+    await renderApp(phone, '/widgets');
+
+    await pressButton('Move Lamp');
+    await pressButton('Move up');
+
+    expect(selectBindings(runtime.bindings.get(), 'actionWidget').map(({ label }) => label)).toEqual([
+      'Lamp',
+      'Coffee',
+    ]);
+  });
+
   test('a widget is deleted after a question', async () => {
     const { phone, runtime } = await startApp();
     putBinding(runtime, 'actionWidget', SWITCH);
@@ -183,6 +199,32 @@ describe('tags', () => {
 
     await screen.findByRole('button', { name: 'Options for Coffee maker' });
     expect(runtime.nfc.find(TAG_ID)?.entityId).toBe(SWITCH);
+  });
+
+  test('a tag gets another action and keeps its id', async () => {
+    const { phone, runtime } = await startApp();
+    const { id } = putBinding(runtime, 'nfcTag', LIGHT);
+    await renderApp(phone, '/tags');
+
+    await pressButton('Options for Test');
+    await pressButton('Change action');
+    await chooseCoffeeMaker();
+    await pressButton('Save');
+
+    await waitUntil(() => expect(runtime.bindings.get()).toMatchObject([{ id, entityId: SWITCH }]));
+  });
+
+  test('a tag is deleted after a question', async () => {
+    const { phone, runtime } = await startApp();
+    putBinding(runtime, 'nfcTag', SWITCH);
+    await renderApp(phone, '/tags');
+
+    await pressButton('Options for Test');
+    await pressButton('Delete');
+    await screen.findByText('Delete Test?');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No tags')).toBeOnTheScreen();
   });
 
   test('a tag is renamed', async () => {
