@@ -214,3 +214,35 @@ test("a member's deletion makes the shared battery level unavailable", async () 
 
   await expectHubState(hub, BATTERY_ID, 'unavailable');
 });
+
+test('with a full disk, a location event and the sensor task log their failure and resolve', async () => {
+  const { phone, platform } = await startWithEveryFeature('member');
+  platform.databases.isDiskFull = true;
+  platform.sensors.deviceState.set({ ...platform.sensors.deviceState.get(), batteryLevel: 10 });
+
+  await platform.location.moveTo(FAKE_POSITIONS.work);
+  await platform.sensors.periodicTask.run();
+
+  const log = phone.runtime.log.entries
+    .get()
+    .map(({ message }) => message)
+    .join('\n');
+  expect(log).toContain('The location event fixes failed with storageWriteFailed');
+  expect(log).toContain('Reading sensors failed with storageWriteFailed');
+});
+
+test('with a full disk, a headless process runs a widget, and sends sensors once there is space', async () => {
+  const { hub, phone, platform, widget } = await startWithEveryFeature('member');
+  phone.closeApp();
+  platform.databases.isDiskFull = true;
+  phone.startProcess({ isForeground: false });
+
+  platform.sensors.update({ batteryLevel: 10 });
+  await platform.widgets.tap('widget', widget.id);
+  await waitUntilListening(phone);
+  platform.databases.isDiskFull = false;
+  await platform.sensors.periodicTask.run();
+
+  await expectHubState(hub, hub.entityIds.switch, 'on');
+  await expectHubState(hub, BATTERY_ID, '10');
+});

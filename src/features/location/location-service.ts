@@ -53,7 +53,9 @@ export class LocationService {
       serverRecords.subscribe(() => this.monitor.update()),
       connections.onConnection((connection) => this.followZones(connection)),
       platform.isForeground.subscribe(() => this.handleForegroundChange()),
-      platform.location.setHandler((event) => this.handleEvent(event)),
+      platform.location.setHandler((event) =>
+        this.handleEvent(event).catch((error: unknown) => core.log.addError(`The location event ${event.kind}`, error)),
+      ),
       platform.location.periodicTask.setHandler(() => this.runPeriodicTask()),
     );
     this.monitor.update();

@@ -91,7 +91,7 @@ export class SensorService {
   private async runPeriodicTask(): Promise<void> {
     // The task may be left from a process that died before it could disable it.
     this.isPeriodicTaskEnabled = true;
-    await this.refresh();
+    await this.refresh().catch((error: unknown) => this.core.log.addError('Reading sensors', error));
   }
 
   private startRefresh(): void {
