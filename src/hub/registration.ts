@@ -31,9 +31,9 @@ export function describeDevice(info: DeviceInfo, deviceName: string): Record<str
 export async function registerDevice(
   platform: HubPlatform,
   address: HubAddress,
-  options: { accessToken: string; info: DeviceInfo; deviceId: string; deviceName: string },
+  options: { accessToken: string; info: DeviceInfo; deviceId: string; deviceName: string; signal?: AbortSignal },
 ): Promise<{ webhook: Webhook; cloudUrl: string | null }> {
-  const { accessToken, info, deviceId, deviceName } = options;
+  const { accessToken, info, deviceId, deviceName, signal } = options;
   const path = '/api/mobile_app/registrations';
   const json = {
     ...describeDevice(info, deviceName),
@@ -44,7 +44,7 @@ export async function registerDevice(
     supports_encryption: true,
     app_data: {},
   };
-  const body = await sendRestRequest(platform, address, { method: 'POST', path, json, accessToken });
+  const body = await sendRestRequest(platform, address, { method: 'POST', path, json, accessToken, signal });
   const registration = parseResponse(registrationSchema, body, `POST ${path}`);
   return {
     webhook: { webhookId: registration.webhook_id, secret: registration.secret },

@@ -73,7 +73,11 @@ function readObjects(value: unknown): Record<string, unknown>[] {
 }
 
 function parseEntries(entityResult: unknown, deviceResult: unknown): Map<string, RegistryEntry> {
-  const devices = new Map(readObjects(deviceResult).map((device) => [device.id, device]));
+  const devices = new Map(
+    readObjects(deviceResult)
+      .filter(({ id }) => typeof id === 'string')
+      .map((device) => [device.id, device]),
+  );
   const { entities, entity_categories: categories } = isObject(entityResult) ? entityResult : {};
   const entries = new Map<string, RegistryEntry>();
   for (const entity of readObjects(entities)) {

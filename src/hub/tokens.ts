@@ -66,8 +66,13 @@ export async function refreshTokens(
   return { accessToken: grant.access_token, refreshToken, tokenExpiry: getExpiry(requestTimeMs, grant.expires_in) };
 }
 
-export async function revokeToken(platform: HubPlatform, address: HubAddress, refreshToken: string): Promise<void> {
+export async function revokeToken(
+  platform: HubPlatform,
+  address: HubAddress,
+  refreshToken: string,
+  signal?: AbortSignal,
+): Promise<void> {
   const form = { token: refreshToken };
-  const response = await sendHttpRequest(platform, address, { method: 'POST', path: '/auth/revoke', form });
+  const response = await sendHttpRequest(platform, address, { method: 'POST', path: '/auth/revoke', form, signal });
   if (response.status !== 200) throw createStatusError('POST /auth/revoke', response);
 }

@@ -1,6 +1,7 @@
 import type * as z from 'zod/mini';
 
 import { CompanionWidgets } from '../../../modules/companion-widgets';
+import { getErrorMessage } from '../../common/error-messages';
 import { parseJson } from '../../common/parse';
 import type { Unsubscribe } from '../../platform/core';
 import type { CommandOutcome } from '../../platform/widgets';
@@ -14,8 +15,8 @@ export function handleNativeCommands<Command extends { createdAtMs: number }>(
 ): Unsubscribe {
   return subscribeToCommands(channel, (json) => {
     const command = schema.parse(parseJson(json));
-    void handler(command).then(({ route = null, message = null }) =>
-      CompanionWidgets.completeCommand(command.createdAtMs, route, message),
-    );
+    const completeCommand = ({ route = null, message = null }: CommandOutcome): void =>
+      CompanionWidgets.completeCommand(command.createdAtMs, route, message);
+    handler(command).then(completeCommand, (error: unknown) => completeCommand({ message: getErrorMessage(error) }));
   });
 }

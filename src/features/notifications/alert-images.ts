@@ -25,17 +25,23 @@ export function getImageTarget({ serverRecords }: Core, alert: Alert): WebTarget
 }
 
 /** Requests a signed path from the endpoint of the open socket, which is verified. No access token is sent. */
-async function fetchFromHub(core: Core, serverId: string, path: string, signal: AbortSignal): Promise<Response> {
+async function downloadFromHub(
+  core: Core,
+  serverId: string,
+  path: string,
+  signal: AbortSignal,
+): Promise<Uint8Array | null> {
   const connection = core.connections.get(serverId);
   const session = connection.session.get();
   if (!session) throw new AppError('offline', `serverId=${serverId} has no open socket.`);
   const command = { type: 'auth/sign_path', path, expires: SIGNATURE_LIFETIME_SECONDS };
   const signed = parseResponse(signedPathSchema, await session.socket.sendCommand(command), command.type);
   const { address } = session;
-  connection.access.assertTrusted(address);
   // A redirect would carry the custom headers to another host.
-  const options = { headers: getCustomHeaders(address), redirect: 'manual', signal } as const;
-  return core.platform.transport.fetch(address.url + signed.path, options);
+  const options = { headers: getCustomHeaders(address), redirect: 'manual' } as const;
+  const download = async (requestSignal: AbortSignal): Promise<Uint8Array | null> =>
+    readImage(await core.platform.transport.fetch(address.url + signed.path, { ...options, signal: requestSignal }));
+  return connection.access.runWhileTrusted(address, download, signal);
 }
 
 /** Returns null as soon as the body exceeds `MAX_IMAGE_BYTES`. */
@@ -67,11 +73,9 @@ export async function loadAlertImage(core: Core, inbox: Inbox, alert: Alert): Pr
   if (!target) return 'failed';
   try {
     const bytes = await runWithTimeout({ scheduler, timeoutMs: DOWNLOAD_TIMEOUT_MS }, async (signal) =>
-      readImage(
-        target.kind === 'hubPath'
-          ? await fetchFromHub(core, alert.serverId, target.path, signal)
-          : await transport.fetch(target.url, { credentials: 'omit', signal }),
-      ),
+      target.kind === 'hubPath'
+        ? downloadFromHub(core, alert.serverId, target.path, signal)
+        : readImage(await transport.fetch(target.url, { credentials: 'omit', signal })),
     );
     if (!bytes) return 'tooLarge';
     const imageUri = await notifications.images.save(alert.id, bytes);

@@ -29,8 +29,9 @@ export function monitorRegistrations(core: Core): Observable<ReadonlySet<string>
   async function checkRegistration({ serverId, access }: ServerConnection, session: Session): Promise<void> {
     const { registrationId } = access.getServer();
     const { webhook } = await credentials.get(serverId);
-    access.assertTrusted(session.address);
-    const config = await fetchRegistrationConfig(core, session.address, webhook);
+    const config = await access.runWhileTrusted(session.address, (signal) =>
+      fetchRegistrationConfig(core, session.address, webhook, signal),
+    );
     if (!session.socket.isOpen) return;
     setDeleted(registrationId, config === null);
     if (!config) return log.add(`The registration of serverId=${serverId} was deleted on the hub.`);

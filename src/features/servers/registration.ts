@@ -22,9 +22,12 @@ export async function fetchRegistrationConfig(
   { platform }: Core,
   address: HubAddress,
   webhook: Webhook,
+  signal?: AbortSignal,
 ): Promise<RegistrationConfig | null> {
   try {
-    return parseRegistrationConfig(await sendWebhookRequest(platform, address, webhook, { type: 'get_config' }));
+    return parseRegistrationConfig(
+      await sendWebhookRequest(platform, address, webhook, { type: 'get_config', signal }),
+    );
   } catch (error) {
     if (hasErrorCode(error, 'registrationDeleted', 'webhookFailed')) return null;
     throw error;
@@ -37,11 +40,12 @@ export async function createRegistration(
   address: HubAddress,
   accessToken: string,
   { deviceId, deviceName }: Pick<Server, 'deviceId' | 'deviceName'>,
+  signal?: AbortSignal,
 ): Promise<Registration> {
   const { platform } = core;
-  const options = { accessToken, info: platform.device.info, deviceId, deviceName };
+  const options = { accessToken, info: platform.device.info, deviceId, deviceName, signal };
   const { webhook, cloudUrl } = await registerDevice(platform, address, options);
-  const config = await fetchRegistrationConfig(core, address, webhook);
+  const config = await fetchRegistrationConfig(core, address, webhook, signal);
   if (!config) throw new AppError('webhookFailed', 'The hub did not load the webhook of the new registration.');
   const registrationId = platform.crypto.createUuid();
   return { webhook, fields: { cloudUrl: toHttpsOrigin(cloudUrl), hassDeviceId: config.hassDeviceId, registrationId } };
@@ -55,12 +59,9 @@ export async function renewRegistration(core: Core, serverId: string): Promise<v
   const { tokens } = await core.credentials.get(serverId);
   const address = connection.session.get()?.address;
   if (!address || !tokens) throw new AppError('offline', `serverId=${serverId} has no open socket.`);
-  connection.access.assertTrusted(address);
-  const { webhook, fields } = await createRegistration(
-    core,
-    address,
-    tokens.accessToken,
-    connection.access.getServer(),
+  const { access } = connection;
+  const { webhook, fields } = await access.runWhileTrusted(address, (signal) =>
+    createRegistration(core, address, tokens.accessToken, access.getServer(), signal),
   );
   await core.credentials.update(serverId, () => ({ webhook }));
   core.serverRecords.update(serverId, fields);

@@ -64,30 +64,39 @@ async function deleteRegistration(connection: ServerConnection): Promise<boolean
 }
 
 /** Marks the sensors of a registration that stays on the hub unavailable, and stops its push. */
-async function deactivateRegistration(core: Core, connection: ServerConnection, address: TrustedAddress) {
+async function deactivateRegistration(
+  core: Core,
+  connection: ServerConnection,
+  address: TrustedAddress,
+  signal: AbortSignal,
+): Promise<void> {
   const { platform } = core;
   const { webhook } = await core.credentials.get(connection.serverId);
-  connection.access.assertTrusted(address);
-  const config = await fetchRegistrationConfig(core, address, webhook);
+  const config = await fetchRegistrationConfig(core, address, webhook, signal);
   if (!config) return;
   // The config omits each sensor's type. The hub answers the wrong one with `not_registered`.
   const states = ['sensor', 'binary_sensor'].flatMap((type) =>
     config.sensorIds.map((sensorId) => ({ type, unique_id: sensorId, state: 'unavailable' })),
   );
   if (states.length > 0) {
-    await sendWebhookRequest(platform, address, webhook, { type: 'update_sensor_states', data: states });
+    await sendWebhookRequest(platform, address, webhook, { type: 'update_sensor_states', data: states, signal });
   }
   const device = describeDevice(platform.device.info, connection.access.getServer().deviceName);
   const data = { ...device, app_data: {} };
-  await sendWebhookRequest(platform, address, webhook, { type: 'update_registration', data });
+  await sendWebhookRequest(platform, address, webhook, { type: 'update_registration', data, signal });
 }
 
-async function revokeSavedToken(core: Core, connection: ServerConnection, address: TrustedAddress | null) {
+async function revokeSavedToken(
+  core: Core,
+  connection: ServerConnection,
+  address: TrustedAddress | null,
+): Promise<boolean> {
   const { tokens } = await core.credentials.get(connection.serverId);
   if (!tokens) return true;
   if (!address) return false;
-  connection.access.assertTrusted(address);
-  await revokeToken(core.platform, address, tokens.refreshToken);
+  await connection.access.runWhileTrusted(address, (signal) =>
+    revokeToken(core.platform, address, tokens.refreshToken, signal),
+  );
   return true;
 }
 
@@ -124,7 +133,10 @@ export async function deleteServer(core: Core, serverId: string): Promise<Deleti
     address !== null && (await runOrLog(core, 'Deleting the registration', deleteRegistration(connection), false));
   core.serverRecords.update(serverId, { authState: 'signedOut' });
   if (address && !isRegistrationDeleted) {
-    await runOrLog(core, 'Deactivating the registration', deactivateRegistration(core, connection, address), undefined);
+    const deactivation = connection.access.runWhileTrusted(address, (signal) =>
+      deactivateRegistration(core, connection, address, signal),
+    );
+    await runOrLog(core, 'Deactivating the registration', deactivation, undefined);
   }
   const isTokenRevoked = await runOrLog(core, 'Revoking the token', revokeSavedToken(core, connection, address), false);
   await removeLocalData(core, serverId);

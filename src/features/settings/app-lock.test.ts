@@ -97,3 +97,13 @@ test('a cancelled prompt does not turn the lock off', async () => {
 
   expect(runtime.settings.deviceSettings.get().isAppLockEnabled).toBe(true);
 });
+
+test('a process that cannot read the settings starts locked', async () => {
+  const phone = await startPhoneWithLock();
+  phone.killProcess();
+  phone.platform.databases.corruptRecordTables.add('deviceSettings');
+
+  phone.startProcess({ isForeground: true });
+
+  expect(isLocked(phone)).toBe(true);
+});

@@ -19,7 +19,9 @@ export class AppLock {
     private readonly core: Core,
     private readonly settings: Document<DeviceSettings>,
   ) {
-    this.isLockedValue = createObservableValue(settings.get().isAppLockEnabled);
+    // Unreadable settings read as their defaults, which must not open a locked app.
+    const isLocked = settings.get().isAppLockEnabled || core.records.error.get()?.code === 'storageUnreadable';
+    this.isLockedValue = createObservableValue(isLocked);
     this.isLocked = this.isLockedValue;
     core.cleanups.add(core.platform.isForeground.subscribe(() => this.handleForegroundChange()));
   }
