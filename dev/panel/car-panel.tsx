@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { getIconCodePoint } from '../../src/features/bindings/service';
 import { useObservable } from '../../src/runtime/hooks';
-import { Chip, DARK_PALETTE } from '../../src/ui';
+import { Chip, DARK_PALETTE, FONTS, TYPE_SCALE } from '../../src/ui';
 import type { FakeCarPlatform } from '../fake-platform/car';
 import { PanelGroup, type PanelProps } from './panel-controls';
 import { SurfaceButton, SurfaceMessage, useSurfaceSession } from './surface-preview';
@@ -22,6 +22,23 @@ const SECURITY_ENTRY = {
   contentColor: DARK_PALETTE.text,
 };
 
+function CarHeader({ title, onBack }: { title: string; onBack?: () => void }): ReactNode {
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <Pressable role="button" aria-label="Back" style={styles.back} onPress={onBack}>
+          <Text aria-hidden style={styles.backIcon}>
+            {String.fromCodePoint(getIconCodePoint('arrow-left'))}
+          </Text>
+        </Pressable>
+      )}
+      <Text role="heading" style={styles.title}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
 function CarScreen({ car }: { car: FakeCarPlatform }): ReactNode {
   const snapshot = useObservable(car.snapshot);
   const { overlay, runItem } = useSurfaceSession(car);
@@ -32,27 +49,36 @@ function CarScreen({ car }: { car: FakeCarPlatform }): ReactNode {
   if (snapshot.status !== 'ready') return <SurfaceMessage text={STATUS_TEXTS[snapshot.status]} />;
   if (overlay) return overlay;
   if (securityStep === 'asking') {
-    const actions = { Show: () => setSecurityStep('shown'), Cancel: hideSecurity };
+    const actions = [
+      { label: 'Cancel', onPress: hideSecurity },
+      { label: 'Show', isPrimary: true, onPress: () => setSecurityStep('shown') },
+    ];
     return <SurfaceMessage text="Show your locks, covers and alarms?" actions={actions} />;
   }
   const showsSecurity = securityStep === 'shown';
   return (
-    <View style={styles.grid}>
-      {!showsSecurity && snapshot.items.some((item) => item.isSecurityDevice) && (
-        <SurfaceButton item={SECURITY_ENTRY} style={styles.cell} onPress={() => setSecurityStep('asking')} />
+    <>
+      {showsSecurity ? (
+        <CarHeader title={SECURITY_ENTRY.label} onBack={hideSecurity} />
+      ) : (
+        <CarHeader title="Favourites" />
       )}
-      {snapshot.items
-        .filter((item) => item.isSecurityDevice === showsSecurity)
-        .map((item) => (
-          <SurfaceButton
-            key={item.id}
-            item={item}
-            style={styles.cell}
-            onPress={item.hasAction ? () => runItem(item) : undefined}
-          />
-        ))}
-      {showsSecurity && <SurfaceMessage text="Doors & security" actions={{ Back: hideSecurity }} />}
-    </View>
+      <View style={styles.grid}>
+        {!showsSecurity && snapshot.items.some((item) => item.isSecurityDevice) && (
+          <SurfaceButton item={SECURITY_ENTRY} style={styles.cell} onPress={() => setSecurityStep('asking')} />
+        )}
+        {snapshot.items
+          .filter((item) => item.isSecurityDevice === showsSecurity)
+          .map((item) => (
+            <SurfaceButton
+              key={item.id}
+              item={item}
+              style={styles.cell}
+              onPress={item.hasAction ? () => runItem(item) : undefined}
+            />
+          ))}
+      </View>
+    </>
   );
 }
 
@@ -72,6 +98,10 @@ export function CarPanel({ platform: { car } }: PanelProps): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { width: '100%', minHeight: 200, padding: 8, borderRadius: 16, backgroundColor: DARK_PALETTE.page },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 44, marginBottom: 4 },
+  back: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  backIcon: { fontFamily: FONTS.icons, fontSize: 24, color: DARK_PALETTE.text },
+  title: { ...TYPE_SCALE.name, paddingHorizontal: 10, color: DARK_PALETTE.text },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cell: { width: '32%', minHeight: 96, padding: 10, gap: 4, borderRadius: 14 },
 });

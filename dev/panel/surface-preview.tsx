@@ -36,28 +36,39 @@ export function useSurfaceSession(surface: FakeSurface): SurfaceSession {
 
   const runItem = (item: SurfaceItem): void => void surface.runItem(item.id).then(setResult);
   if (!result || result.outcome === 'done') return { overlay: null, runItem };
-  const actions: MessageActions =
+  const actions: MessageAction[] =
     result.outcome === 'failed'
-      ? { OK: () => setResult(null) }
-      : {
-          Cancel: () => answerConfirmation(result.confirmationId, false),
-          Confirm: () => answerConfirmation(result.confirmationId, true),
-        };
+      ? [{ label: 'OK', isPrimary: true, onPress: () => setResult(null) }]
+      : [
+          { label: 'Cancel', onPress: () => answerConfirmation(result.confirmationId, false) },
+          { label: 'Confirm', isPrimary: true, onPress: () => answerConfirmation(result.confirmationId, true) },
+        ];
   return { overlay: <SurfaceMessage text={result.text} actions={actions} />, runItem };
 }
 
-/** Handlers by button label. */
-type MessageActions = Record<string, () => void>;
+interface MessageAction {
+  label: string;
+  isPrimary?: boolean;
+  onPress: () => void;
+}
 
-export function SurfaceMessage({ text, actions = {} }: { text: string; actions?: MessageActions }): ReactNode {
+function ActionButton({ label, isPrimary = false, onPress }: MessageAction): ReactNode {
+  const backgroundColor = isPrimary ? DARK_PALETTE.primary : DARK_PALETTE.raised;
+  const color = isPrimary ? DARK_PALETTE.onPrimary : DARK_PALETTE.text;
+  return (
+    <Pressable role="button" style={[styles.action, { backgroundColor }]} onPress={onPress}>
+      <Text style={[TYPE_SCALE.label, { color }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+export function SurfaceMessage({ text, actions = [] }: { text: string; actions?: MessageAction[] }): ReactNode {
   return (
     <View style={styles.message}>
       <Text style={styles.messageText}>{text}</Text>
       <View style={styles.actions}>
-        {Object.entries(actions).map(([label, onPress]) => (
-          <Pressable key={label} role="button" style={styles.action} onPress={onPress}>
-            <Text style={[TYPE_SCALE.label, { color: DARK_PALETTE.onPrimaryContainer }]}>{label}</Text>
-          </Pressable>
+        {actions.map((action) => (
+          <ActionButton key={action.label} {...action} />
         ))}
       </View>
     </View>
@@ -93,7 +104,7 @@ const styles = StyleSheet.create({
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 8, width: '100%' },
   messageText: { ...TYPE_SCALE.name, color: DARK_PALETTE.text, textAlign: 'center' },
   actions: { flexDirection: 'row', gap: 8 },
-  action: { padding: 14, borderRadius: 24, backgroundColor: DARK_PALETTE.primaryContainer },
+  action: { padding: 14, borderRadius: 24 },
   icon: { fontFamily: FONTS.icons, fontSize: 24 },
   texts: { flexShrink: 1 },
 });
