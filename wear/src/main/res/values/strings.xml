@@ -5,6 +5,7 @@
   <string name="cancel">Cancel</string>
   <string name="retry">Try again</string>
   <string name="open_app">Open</string>
+  <string name="dismiss">OK</string>
   <string name="sending">Sending…</string>
   <string name="last_known">Last known: %1$s</string>
   <string name="no_answer">Your phone didn\'t answer.</string>
