@@ -15,8 +15,8 @@ export function handleNativeCommands<Command extends { createdAtMs: number }>(
 ): Unsubscribe {
   return subscribeToCommands(channel, (json) => {
     const command = schema.parse(parseJson(json));
-    const completeCommand = ({ route = null, message = null }: CommandOutcome): void =>
-      CompanionWidgets.completeCommand(command.createdAtMs, route, message);
+    const completeCommand = ({ route, message }: CommandOutcome): void =>
+      CompanionWidgets.completeCommand(command.createdAtMs, route ?? null, message ?? null);
     handler(command).then(completeCommand, (error: unknown) => completeCommand({ message: getErrorMessage(error) }));
   });
 }
