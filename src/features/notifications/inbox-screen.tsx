@@ -14,7 +14,7 @@ import { MAX_ALERT_COUNT } from './inbox';
 import { InboxCard } from './inbox-card';
 import { createInboxItems, formatAlertTime, type InboxItem, removeMarkdown } from './inbox-items';
 import { InboxNotices, openAlertSettings } from './inbox-notices';
-import { useAlertCommands, useTrayNavigation } from './use-alert-commands';
+import { useAlertCommands } from './use-alert-commands';
 
 function PersistentCard({ notification, nowMs }: { notification: PersistentNotification; nowMs: number }): ReactNode {
   const { id, title, message, createdAtMs } = notification;
@@ -106,7 +106,6 @@ export function InboxScreen(): ReactNode {
     () => createInboxItems(alerts, persistentNotifications, { nowMs, locale }),
     [alerts, persistentNotifications, nowMs, locale],
   );
-  useTrayNavigation();
   // Alerts keep their unread mark until the user leaves the screen.
   useFocusEffect(
     useCallback(

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type ImperativeRouter, useRouter } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { AppError } from '../../common/app-error';
 import { useRuntime } from '../../runtime/context';
@@ -20,7 +20,7 @@ export interface AlertCommands {
 }
 
 /** From a screen above the tabs, navigating alone would push a second set of tabs. */
-function openInbox(): void {
+function openInbox(router: ImperativeRouter): void {
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/inbox');
 }
@@ -30,7 +30,7 @@ function getClickAction(alert: Alert): string | undefined {
   return clickAction === 'noAction' ? undefined : clickAction;
 }
 
-function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommands {
+function createAlertCommands(runtime: Runtime, overlays: Overlays, router: ImperativeRouter): AlertCommands {
   const { inbox, interactions } = runtime.notifications;
   const { device } = runtime.platform;
   const report = (operation: () => unknown): void => void overlays.runReportingErrors(operation);
@@ -41,7 +41,7 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
     const link = parseLink(text, server);
     switch (link.kind) {
       case 'inbox':
-        return openInbox();
+        return openInbox(router);
       case 'entity':
         return router.push(getEntityRoute({ serverId, entityId: link.entityId }));
       case 'externalUrl':
@@ -75,7 +75,7 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
 
   /** An action that needs authentication is sent only after a tap inside the unlocked app. */
   async function continueFromTray({ alert, action }: OpenRequest): Promise<void> {
-    openInbox();
+    openInbox(router);
     if (!alert) return;
     const linkText = action ? action.uri : getClickAction(alert);
     if (linkText !== undefined) return openLink(alert, linkText);
@@ -109,7 +109,9 @@ function createAlertCommands(runtime: Runtime, overlays: Overlays): AlertCommand
 export function useAlertCommands(): AlertCommands {
   const runtime = useRuntime();
   const overlays = useOverlays();
-  return useMemo(() => createAlertCommands(runtime, overlays), [runtime, overlays]);
+  // The global `router` throws during the first render, which is when a tap that started the app continues.
+  const router = useRouter();
+  return useMemo(() => createAlertCommands(runtime, overlays, router), [runtime, overlays, router]);
 }
 
 /** Continues a tap in the tray that opened the app. Mount it where it lives as long as the tabs do. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, RADIUS, Text, Touchable, useLayout, useTheme } from '../../ui';
 import { ServerScope } from '../controls';
-import { useUnreadCount } from '../notifications';
+import { useTrayNavigation, useUnreadCount } from '../notifications';
 
 const TABS = [
   { name: 'index', label: 'Home', icon: 'home-outline', activeIcon: 'home' },
@@ -55,6 +55,7 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode 
   const { colors, isHighContrast } = useTheme();
   const { hasRail } = useLayout();
   const unreadCount = useUnreadCount();
+  useTrayNavigation();
   const borderWidth = isHighContrast ? 2 : 0;
   const shape = hasRail
     ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left, borderEndWidth: borderWidth }]
