@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -19,8 +19,10 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet, or a centred dialog on a TV, open while mounted. Android's back button dismisses it. */
-export function Sheet({ title, onDismiss, isTall, isPadded = true, children }: SheetProps): ReactNode {
+/** True while a modal, such as the app lock, must stay on top of every sheet. */
+export const SheetDeferralContext = createContext(false);
+
+function SheetModal({ title, onDismiss, isTall, isPadded = true, children }: SheetProps): ReactNode {
   const { colors, outline, isTv } = useTheme();
   const insets = useSafeAreaInsets();
   const surface = { backgroundColor: isTall ? colors.page : colors.card, paddingBottom: isTv ? 0 : insets.bottom };
@@ -67,6 +69,15 @@ export function Sheet({ title, onDismiss, isTall, isPadded = true, children }: S
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** A modal bottom sheet, or a centred dialog on a TV, open while mounted. Android's back button dismisses it. */
+export function Sheet(props: SheetProps): ReactNode {
+  // The newest Modal is on top, so a new sheet waits. One that is open already stays, and keeps its input.
+  const isDeferred = use(SheetDeferralContext);
+  const [hasOpened, setHasOpened] = useState(!isDeferred);
+  if (!isDeferred && !hasOpened) setHasOpened(true);
+  return hasOpened && <SheetModal {...props} />;
 }
 
 const styles = StyleSheet.create({

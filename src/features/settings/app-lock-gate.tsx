@@ -1,9 +1,8 @@
-import { usePathname } from 'expo-router';
-import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
-import { EmptyState, useTheme } from '../../ui';
+import { EmptyState, SheetDeferralContext, useTheme } from '../../ui';
 
 /** Applies the settings that belong to the Activity's window, which can be recreated while the process lives. */
 function useWindowSettings(): void {
@@ -25,15 +24,13 @@ function LockScreen(): ReactNode {
   const { platform, settings, log } = useRuntime();
   const { colors } = useTheme();
   const isForeground = useObservable(platform.isForeground);
-  // The newest Modal is on top. A link can open a screen with a sheet, so this one is mounted again afterwards.
-  const modalKey = useDeferredValue(usePathname());
   useEffect(() => {
     if (isForeground) settings.appLock.promptIfDue();
   }, [settings, isForeground]);
 
   const unlock = (): void => log.catchErrors('Unlocking the app', settings.appLock.unlock());
   return (
-    <Modal key={modalKey} statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => BackHandler.exitApp()}>
       <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
         <EmptyState
           icon="lock-outline"
@@ -56,7 +53,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>
-        {wasUnlocked && children}
+        <SheetDeferralContext value={isLocked}>{wasUnlocked && children}</SheetDeferralContext>
       </View>
       {isLocked && <LockScreen />}
     </View>

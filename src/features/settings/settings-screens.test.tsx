@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { enableAlerts, findInTray } from '../../../test/support/alerts';
 import { fillField, pressButton } from '../../../test/support/onboarding';
 import { renderApp } from '../../../test/support/render-app';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
@@ -76,6 +77,42 @@ describe('app lock', () => {
     platform.isForeground.set(true);
 
     expect(await screen.findByLabelText('Server name')).toHaveDisplayValue('Cottage');
+  });
+
+  test('a sheet that opens while the app is locked appears only after unlocking', async () => {
+    const hub = await startFakeHub();
+    const phone = await startPhone(hub);
+    const { platform, runtime } = phone;
+    await enableAlerts(phone);
+    await runtime.settings.appLock.setEnabled(true);
+    await renderApp(phone, '/inbox');
+    const actions = [{ action: 'UNLOCK', title: 'Open the door', authenticationRequired: true }];
+    await hub.sendNotification({ message: 'Door', data: { actions } });
+    const trayEntry = await findInTray(phone, 'Door');
+    platform.settings.authenticationResult.set('cancelled');
+    platform.isForeground.set(false);
+    await screen.findByText('Home Companion is locked');
+
+    await act(() => platform.notifications.tray.pressAction(trayEntry, 'Open the door'));
+
+    expect(screen.queryByText('Open the door?', { includeHiddenElements: true })).toBeNull();
+    platform.settings.authenticationResult.set('success');
+    await pressButton('Unlock');
+    expect(await screen.findByText('Open the door?')).toBeOnTheScreen();
+  });
+
+  test('a sheet that is open when the app locks keeps its input', async () => {
+    const { platform } = await openLockedApp((serverId) => `/servers/${serverId}`);
+    platform.settings.authenticationResult.set('success');
+    await pressButton('Unlock');
+    await pressButton(/^Add a header/);
+    await fillField('Header name', 'X-Token');
+
+    platform.isForeground.set(false);
+    await screen.findByText('Home Companion is locked');
+    platform.isForeground.set(true);
+
+    expect(await screen.findByLabelText('Header name')).toHaveDisplayValue('X-Token');
   });
 });
 
