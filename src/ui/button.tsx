@@ -4,12 +4,10 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { type ColorPair, MIN_TARGET_SIZE, type Palette, RADIUS } from './tokens';
+import { type ColorPair, DISABLED_STYLE, MIN_TARGET_SIZE, type Palette, RADIUS } from './tokens';
 import { Touchable } from './touchable';
 
 export type ButtonVariant = 'filled' | 'tonal' | 'neutral' | 'text' | 'danger';
-
-const DISABLED_STYLE = { opacity: 0.45 };
 
 function getButtonColors(variant: ButtonVariant, colors: Palette): ColorPair {
   return {

@@ -7,6 +7,9 @@ import { useTheme } from './theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
 
+/** Fits between the margins of the narrowest phone. */
+const MAX_CHIP_WIDTH = 288;
+
 export interface ChipProps {
   label: string;
   onPress(): void;
@@ -27,7 +30,7 @@ export function Chip({ label, onPress, icon, tone = 'neutral', isSelected }: Chi
     <Touchable aria-label={label} aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: fill }, outline]}>
         {iconName && <Icon name={iconName} size={18} color={text} />}
-        <Text variant="label" color={text}>
+        <Text variant="label" color={text} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: MAX_CHIP_WIDTH,
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
@@ -65,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { paddingHorizontal: SPACING.margin, gap: SPACING.gap },
 });

@@ -15,6 +15,9 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+/** Makes the buttons of a `ButtonRow` share its width. */
+export const EQUAL_BUTTON_STYLE = { flexGrow: 1, flexBasis: 130 } as const;
+
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.buttonRow}>{children}</View>;
 }
@@ -31,13 +34,13 @@ export function ConfirmSheet({
     <Sheet title={title} onDismiss={() => onClose()}>
       {message && <Text isSecondary>{message}</Text>}
       <ButtonRow>
-        <Button isLarge variant="neutral" label={cancelLabel} onPress={() => onClose()} style={styles.button} />
+        <Button isLarge variant="neutral" label={cancelLabel} onPress={() => onClose()} style={EQUAL_BUTTON_STYLE} />
         <Button
           isLarge
           variant={isDestructive ? 'danger' : 'filled'}
           label={confirmLabel}
           onPress={() => onClose(true)}
-          style={styles.button}
+          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </Sheet>
@@ -113,5 +116,4 @@ export function MenuSheet({ title, items, onClose }: { title: string; items: Men
 
 const styles = StyleSheet.create({
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  button: { flexGrow: 1, flexBasis: 130 },
 });

@@ -7,8 +7,8 @@ import type { Action } from './notice';
 import { Text } from './text';
 import { useTheme } from './theme';
 
-/** Leaves room for the text and the action in a TV's height of 540 dp. */
-const TV_ILLUSTRATION_SIZE = 140;
+/** Leaves room for the text and the action in a TV's height of 540 dp, and at a large font size. */
+const COMPACT_ILLUSTRATION_SIZE = 140;
 
 /** Where each satellite sits, as a fraction of the illustration's size. */
 const SATELLITE_SLOTS: { tone: Tone; left: number; top: number }[] = [
@@ -64,11 +64,11 @@ export interface EmptyStateProps extends IllustrationProps {
 
 /** Fills the free space of a screen. Also shows an error: its cause as `message`, and a way on as `action`. */
 export function EmptyState({ title, message, action, isCompactOnTv, ...illustration }: EmptyStateProps): ReactNode {
-  const { isTv } = useTheme();
+  const { isTv, hasLargeFont } = useTheme();
   return (
     <View style={[styles.centered, styles.container, isTv && styles.tvContainer]}>
       {!(isTv && isCompactOnTv) && (
-        <Illustration {...illustration} size={isTv ? TV_ILLUSTRATION_SIZE : illustration.size} />
+        <Illustration {...illustration} size={isTv || hasLargeFont ? COMPACT_ILLUSTRATION_SIZE : illustration.size} />
       )}
       <Text variant="headline" role="heading" isCentered style={styles.title}>
         {title}

@@ -23,9 +23,7 @@ export function Keypad({ code, onChange }: { code: string; onChange(code: string
       onPress={() => onChange((code + digit).slice(0, MAX_DIGIT_COUNT))}
       style={[keyStyle, { backgroundColor: colors.raised }, outline]}
     >
-      <Text variant="headline" maxFontSizeMultiplier={1.4}>
-        {digit}
-      </Text>
+      <Text variant="headline">{digit}</Text>
     </Touchable>
   );
   return (

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import type { Tone } from '../entities/presentation';
+import { Button, type ButtonProps } from './button';
 import { Icon, IconCircle } from './icon';
 import { SwitchIndicator } from './switch';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
+
+const ROW_ICON_SIZE = 40;
+const ROW_GAP = 14;
 
 /** A rounded surface. It has no padding unless `isPadded`, so that rows can reach its edges. */
 export function Surface({
@@ -66,9 +71,10 @@ interface RowContentProps {
 }
 
 function RowContent({ title, subtitle, icon, tone }: RowContentProps): ReactNode {
+  const { hasLargeFont } = useTheme();
   return (
     <>
-      {icon && <IconCircle name={icon} tone={tone} />}
+      {icon && !hasLargeFont && <IconCircle name={icon} tone={tone} size={ROW_ICON_SIZE} />}
       <View style={styles.rowText}>
         <Text variant="name">{title}</Text>
         {!!subtitle && (
@@ -136,6 +142,33 @@ export function ListRow({
   );
 }
 
+/** Buttons below a `ListRow` that has an icon, in line with its text. `name` is the row's title. */
+export function RowActions({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const { hasLargeFont } = useTheme();
+  return (
+    <View role="group" aria-label={`Actions for ${name}`} style={[styles.actions, !hasLargeFont && styles.indented]}>
+      {children}
+    </View>
+  );
+}
+
+/** A row with an optional button: at its end, or below it at a large font size. */
+export function ButtonListRow({ button, ...content }: RowContentProps & { button?: ButtonProps }): ReactNode {
+  const { hasLargeFont } = useTheme();
+  const control = button && <Button variant="tonal" {...button} />;
+  return (
+    <>
+      <ListRow {...content} trailing={!hasLargeFont && control} />
+      {hasLargeFont && control && <RowActions name={content.title}>{control}</RowActions>}
+    </>
+  );
+}
+
+/** For the `trailing` slot of a row whose operation is running. It has the size of an `IconButton`. */
+export function RowSpinner({ label }: { label: string }): ReactNode {
+  return <ActivityIndicator size={20} aria-label={label} style={styles.spinner} />;
+}
+
 export interface SwitchRowProps extends Omit<RowContentProps, 'tone'> {
   isOn: boolean;
   onChange(isOn: boolean): void;
@@ -173,10 +206,20 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: ROW_GAP,
   },
   fill: { flex: 1 },
   rowText: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: 12 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.margin,
+    paddingBottom: 12,
+  },
+  indented: { paddingStart: SPACING.margin + ROW_ICON_SIZE + ROW_GAP },
+  spinner: { padding: 14 },
   disabled: { opacity: 0.55 },
 });

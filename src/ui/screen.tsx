@@ -9,6 +9,9 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
 
+/** The app bar does not scroll, so it must leave room for the content. */
+const MAX_APP_BAR_FONT_SCALE = 1.4;
+
 /** Goes back, or home when a link opened this screen first. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -33,12 +36,12 @@ export function AppBar({ title, subtitle, kind = 'stack', actions, onBack = navi
           variant={kind === 'tab' ? 'title' : 'appBar'}
           role="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_APP_BAR_FONT_SCALE}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="state" isSecondary numberOfLines={1}>
+          <Text variant="state" isSecondary numberOfLines={1} maxFontSizeMultiplier={MAX_APP_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -95,7 +98,14 @@ export function Screen({ isScrollable = true, isFullWidth, footer, children, ...
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  appBar: { minHeight: 64, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  appBar: {
+    minHeight: 64,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
   tabAppBar: { minHeight: 72, paddingStart: 20 },
   content: {
     flexGrow: 1,

@@ -50,7 +50,8 @@ export function SegmentedControl<T>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: MIN_TARGET_SIZE / 2 },
+  // At a large font size, the options wrap instead of breaking their words.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: MIN_TARGET_SIZE / 2 },
   target: {
     flexGrow: 1,
     flexShrink: 1,
@@ -59,5 +60,5 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.pill,
   },
-  segment: { flexGrow: 1, paddingHorizontal: 10, justifyContent: 'center', borderRadius: MIN_TARGET_SIZE / 2 - 4 },
+  segment: { flexGrow: 1, paddingHorizontal: 8, justifyContent: 'center', borderRadius: MIN_TARGET_SIZE / 2 - 4 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from './theme';
-import { type ColorPair, DURATION_MS, MIN_TARGET_SIZE, RADIUS } from './tokens';
+import { type ColorPair, DISABLED_STYLE, DURATION_MS, MIN_TARGET_SIZE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
 
 /** The Material 3 switch graphic, for a control that is itself the switch. `onColors` replaces the primary colours. */
@@ -40,7 +40,7 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps): Reac
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={[styles.target, isDisabled && { opacity: 0.45 }]}
+      style={[styles.target, isDisabled && DISABLED_STYLE]}
     >
       <SwitchIndicator isOn={isOn} />
     </Touchable>

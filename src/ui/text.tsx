@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import { TYPE_SCALE } from './tokens';
+import { MAX_FONT_SCALES, TYPE_SCALE } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE_SCALE;
@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color, isSecondary, isCentered, style, 
   const textColor = color ?? (isSecondary ? colors.secondaryText : colors.text);
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TYPE_SCALE[variant],

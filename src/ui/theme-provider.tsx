@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -8,6 +9,8 @@ import {
 } from 'react-native-paper';
 import { createTheme, type Theme, ThemeContext, type ThemeOptions } from './theme';
 import { FONTS } from './tokens';
+
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -37,8 +40,12 @@ export function ThemeProvider({
   isHighContrast,
   isTv,
   children,
-}: ThemeOptions & { children: ReactNode }): ReactNode {
-  const theme = useMemo(() => createTheme({ isDark, isHighContrast, isTv }), [isDark, isHighContrast, isTv]);
+}: Omit<ThemeOptions, 'hasLargeFont'> & { children: ReactNode }): ReactNode {
+  const hasLargeFont = useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  const theme = useMemo(
+    () => createTheme({ isDark, isHighContrast, isTv, hasLargeFont }),
+    [isDark, isHighContrast, isTv, hasLargeFont],
+  );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   return (
     <ThemeContext value={theme}>

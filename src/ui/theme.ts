@@ -13,6 +13,8 @@ export interface ThemeOptions {
   isHighContrast: boolean;
   /** On a TV, the focused control has a ring. */
   isTv: boolean;
+  /** The font size setting is so large that rows drop their decoration and put their button below their text. */
+  hasLargeFont: boolean;
 }
 
 export interface Theme extends ThemeOptions {
@@ -31,7 +33,9 @@ export function createTheme(options: ThemeOptions): Theme {
   return { ...options, colors, outline: options.isHighContrast ? { borderWidth: 2, borderColor: colors.text } : {} };
 }
 
-export const ThemeContext = createContext(createTheme({ isDark: false, isHighContrast: false, isTv: false }));
+export const ThemeContext = createContext(
+  createTheme({ isDark: false, isHighContrast: false, isTv: false, hasLargeFont: false }),
+);
 
 export function useTheme(): Theme {
   return use(ThemeContext);

@@ -120,6 +120,25 @@ export const HIGH_CONTRAST_DARK_PALETTE: Palette = {
   },
 };
 
+/** The saturated colour of each tone, for large controls and charts. It is the same in every theme. */
+export const ACCENTS: Record<Tone, string> = {
+  neutral: '#9AA4B0',
+  on: '#FFC933',
+  heat: '#FF8A4C',
+  cool: '#62AEF7',
+  fan: '#45C6D8',
+  secure: '#66C873',
+  alert: '#FF7F75',
+  transition: '#FFAB40',
+  media: '#B394FF',
+};
+
+/** For icons and handles on an accent. */
+export const ON_ACCENT_COLOR = addAlpha(LIGHT_PALETTE.text, 0.8);
+export const THUMB_COLOR = LIGHT_PALETTE.card;
+export const THUMB_SHADOW = `0 1px 4px ${LIGHT_PALETTE.scrim}`;
+
+export const DISABLED_STYLE = { opacity: 0.45 } as const;
 export const SPACING = { margin: 16, gap: 8, sectionGap: 20 } as const;
 export const RADIUS = { card: 24, field: 16, pill: 999 } as const;
 export const MIN_TARGET_SIZE = 48;
@@ -149,6 +168,15 @@ export const TYPE_SCALE = {
   caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** Large type grows less with the font size setting than body text does, so that a word still fits a line. */
+export const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPE_SCALE, number>> = {
+  value: 1.15,
+  title: 1.4,
+  headline: 1.5,
+  appBar: 1.7,
+  section: 1.85,
+};
+
 /** Appends an alpha channel from 0 to 1 to a `#RRGGBB` colour. */
 export function addAlpha(color: string, alpha: number): string {
   return (
@@ -157,4 +185,9 @@ export function addAlpha(color: string, alpha: number): string {
       .toString(16)
       .padStart(2, '0')
   );
+}
+
+/** The unfilled part of a slider or switch with this accent. */
+export function getTrackColor(accent: string): string {
+  return addAlpha(accent, 0.28);
 }

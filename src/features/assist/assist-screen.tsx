@@ -1,6 +1,6 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../common/error-messages';
 import { isOnline } from '../../connection/connection-status';
 import { useRuntime } from '../../runtime/context';
@@ -13,18 +13,15 @@ import { TalkButton } from './talk-button';
 import { TextComposer } from './text-composer';
 import { usePipelines } from './use-pipelines';
 
-function Welcome(): ReactNode {
+function Welcome({ isCompact }: { isCompact: boolean }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.welcome}>
-      <EmptyState
-        icon="microphone"
-        size={170}
-        isCompactOnTv
-        satelliteIcons={['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}
-        title="Talk to your home"
-        message="Try “Turn on the kitchen lights”. Only your hub hears what you say."
-      />
-    </ScrollView>
+    <EmptyState
+      icon="microphone"
+      size={isCompact ? 100 : 170}
+      satelliteIcons={isCompact ? [] : ['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}
+      title="Talk to your home"
+      message="Try “Turn on the kitchen lights”. Only your hub hears what you say."
+    />
   );
 }
 
@@ -41,10 +38,18 @@ export function AssistScreen(): ReactNode {
   const usablePipeline = (useSelector(connection.status, isOnline) && pipeline) || null;
   useFocusEffect(useCallback(() => () => conversation.cancel(), [conversation]));
 
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const hasMessages = state.messages.length > 0;
+  const hasNotice = query.isError || !!state.problem;
+
+  function revealNewest(): void {
+    if (hasMessages || hasNotice) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   function showPipelines(): void {
     const items = (query.data ?? []).map<MenuItem>(({ id, name, canListen }) => ({
       title: name,
-      subtitle: canListen ? 'Voice and text' : 'Text only',
+      subtitle: canListen ? 'Talk or type' : 'Type only',
       icon: canListen ? 'microphone' : 'keyboard-outline',
       isSelected: id === pipeline?.id,
       onPress: () => {
@@ -58,7 +63,7 @@ export function AssistScreen(): ReactNode {
   function showOptions(): void {
     const systemAssistantItem = {
       title: "Use as the phone's assistant",
-      subtitle: 'Choose Home Companion in system settings',
+      subtitle: 'Choose Home Companion in the system settings',
       icon: 'cellphone-cog',
       onPress: () => void runReportingErrors(() => platform.assist.openAssistantSettings()),
     };
@@ -84,18 +89,28 @@ export function AssistScreen(): ReactNode {
       actions={<IconButton icon="dots-vertical" label="More options" onPress={showOptions} />}
     >
       <ConnectionBanner style={styles.banner} />
-      {state.messages.length === 0 ? <Welcome /> : <MessageList state={state} />}
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={revealNewest}
+        onLayout={revealNewest}
+      >
+        {hasMessages ? <MessageList state={state} /> : <Welcome isCompact={hasNotice} />}
+        <View style={styles.notices}>
+          {query.isError && (
+            <Notice
+              kind="error"
+              icon="alert-circle-outline"
+              title="Assist is not available"
+              message={getErrorMessage(query.error)}
+              action={{ label: 'Retry', onPress: () => void query.refetch() }}
+            />
+          )}
+          {state.problem && <ProblemNotice problem={state.problem} />}
+        </View>
+      </ScrollView>
       <View style={styles.controls}>
-        {query.isError && (
-          <Notice
-            kind="error"
-            icon="alert-circle-outline"
-            title="Assist is not available"
-            message={getErrorMessage(query.error)}
-            action={{ label: 'Retry', onPress: () => void query.refetch() }}
-          />
-        )}
-        {state.problem && <ProblemNotice problem={state.problem} />}
         <TalkButton conversation={conversation} phase={state.phase} pipeline={usablePipeline} />
         <TextComposer
           key={initialText}
@@ -110,6 +125,7 @@ export function AssistScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.margin },
-  welcome: { flexGrow: 1 },
+  content: { flexGrow: 1 },
+  notices: { paddingHorizontal: SPACING.margin, gap: SPACING.gap },
   controls: { paddingHorizontal: SPACING.margin, paddingBottom: 12, gap: SPACING.gap },
 });

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IconCircle, SPACING, Text, useTheme } from '../../ui';
 import type { ConversationMessage, ConversationState } from './conversation-state';
 
@@ -23,20 +23,14 @@ function MessageBubble({ author, text, isError }: ConversationMessage): ReactNod
 }
 
 export function MessageList({ state: { messages, partialReply, phase } }: { state: ConversationState }): ReactNode {
-  const scrollRef = useRef<ScrollViewInstance>(null);
   const isAwaitingReply = phase === 'thinking' && messages.at(-1)?.author === 'user';
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-    >
+    <View style={styles.list}>
       {messages.map((message, index) => (
         <MessageBubble key={index} {...message} />
       ))}
       {isAwaitingReply && <MessageBubble author="hub" text={partialReply || '…'} />}
-    </ScrollView>
+    </View>
   );
 }
 

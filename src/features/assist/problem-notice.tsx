@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
-import { useRuntime } from '../../runtime/context';
 import { Notice } from '../../ui';
+import { PermissionHint } from '../permissions';
 import type { ConversationProblem } from './conversation-state';
 
 export function ProblemNotice({ problem }: { problem: ConversationProblem }): ReactNode {
-  const { permissions } = useRuntime().platform;
   switch (problem.kind) {
     case 'microphoneDenied':
       return (
-        <Notice
-          kind="warning"
+        <PermissionHint
           icon="microphone-off"
           title="The microphone is not allowed"
-          message="Allow it in system settings, or type instead."
-          action={{ label: 'Open settings', onPress: () => void permissions.openSettings() }}
+          message="Allow it in the system settings, or type instead."
         />
       );
     case 'microphoneBusy':

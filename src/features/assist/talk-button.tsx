@@ -86,7 +86,7 @@ export function TalkButton({ conversation, phase, pipeline }: TalkButtonProps): 
         </Touchable>
       </View>
       <Text variant="state" isSecondary aria-live="polite">
-        {CAPTIONS[phase]}
+        {pipeline ? CAPTIONS[phase] : 'Waiting for your hub'}
       </Text>
     </View>
   );

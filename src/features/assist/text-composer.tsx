@@ -23,7 +23,7 @@ export function TextComposer({ initialText, isDisabled, onSend }: TextComposerPr
     <View style={[styles.composer, { backgroundColor: colors.card }, outline]}>
       <TextInput
         aria-label="Message"
-        placeholder="Type a command or a question"
+        placeholder="Type a message"
         placeholderTextColor={colors.secondaryText}
         value={text}
         onChangeText={setText}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createServiceCall, type EntityState, presentEntity } from '../../entities';
 import { useCanControl, useConnection, useEntity, useHome } from '../../runtime/hooks';
-import { Button, IconButton, ListRow, SPACING, Surface, Switch, useOverlays, useTheme } from '../../ui';
+import { Button, IconButton, ListRow, RowActions, SPACING, Surface, Switch, useOverlays, useTheme } from '../../ui';
 import { useRunAction } from '../controls';
 import { describeLastRun, fetchEditorPath, isEditable } from './automation-rules';
 
@@ -83,7 +83,7 @@ export function AutomationCard({ entityId, nowMs, onEdit }: AutomationCardProps)
         onPress={() => router.push(`/entity/${entityId}`)}
         trailing={enabledSwitch}
       />
-      <View role="group" aria-label={`Actions for ${name}`} style={styles.actions}>
+      <RowActions name={name}>
         <Button
           variant="tonal"
           icon={control.icon}
@@ -93,12 +93,11 @@ export function AutomationCard({ entityId, nowMs, onEdit }: AutomationCardProps)
           onPress={() => void runEntity()}
         />
         {editButton}
-      </View>
+      </RowActions>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.gap, paddingTop: 4 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingStart: 70, paddingBottom: 12 },
 });

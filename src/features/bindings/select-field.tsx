@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ListRow, RADIUS, Sheet, Text, Touchable, useOverlays, useTheme } from '../../ui';
+import { FONTS, Icon, ListRow, RADIUS, Sheet, Text, Touchable, useOverlays, useTheme } from '../../ui';
+
+/** The limit of a `TextField`. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface SelectOption {
   id: string;
@@ -51,12 +54,17 @@ export function SelectField({ label, valueText, error, isDisabled, onPress }: Se
         onPress={() => onPress()}
         style={[styles.field, { borderColor: accentColor }]}
       >
-        <View style={styles.texts}>
-          <Text variant="caption" color={accentColor}>
-            {label}
-          </Text>
-          <Text isSecondary={isDisabled}>{valueText}</Text>
-        </View>
+        <Text
+          variant="caption"
+          color={accentColor}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.label, { backgroundColor: colors.card }]}
+        >
+          {label}
+        </Text>
+        <Text isSecondary={isDisabled} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+          {valueText}
+        </Text>
         {!isDisabled && <Icon name="menu-down" color={colors.secondaryText} />}
       </Touchable>
       {error && (
@@ -69,17 +77,25 @@ export function SelectField({ label, valueText, error, isDisabled, onPress }: Se
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 4 },
+  container: { gap: 4, paddingTop: 6 },
   field: {
-    minHeight: 56,
+    minHeight: 50,
     paddingStart: 16,
     paddingEnd: 12,
-    paddingVertical: 8,
+    paddingVertical: 12,
     borderWidth: 1,
     borderRadius: RADIUS.field,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  texts: { flex: 1 },
+  label: {
+    position: 'absolute',
+    top: 0,
+    start: 12,
+    paddingHorizontal: 4,
+    fontFamily: FONTS.regular,
+    transform: [{ translateY: '-50%' }],
+  },
+  value: { flex: 1, fontSize: 16 },
   error: { paddingHorizontal: 16 },
 });

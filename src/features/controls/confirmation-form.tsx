@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Confirmation } from '../../actions/action';
 import { getServiceLabel } from '../../entities';
-import { Button, ButtonRow, Keypad, TextField } from '../../ui';
-
-const BUTTON_STYLE = { flexGrow: 1, flexBasis: 130 };
+import { Button, ButtonRow, EQUAL_BUTTON_STYLE, Keypad, TextField } from '../../ui';
 
 export interface ConfirmationFormProps {
   confirmation: Confirmation;
@@ -26,13 +24,13 @@ export function ConfirmationForm({
         <TextField autoFocus secureTextEntry autoComplete="off" label="Code" value={code} onChangeText={setCode} />
       )}
       <ButtonRow>
-        <Button isLarge variant="neutral" label="Cancel" onPress={onCancel} style={BUTTON_STYLE} />
+        <Button isLarge variant="neutral" label="Cancel" onPress={onCancel} style={EQUAL_BUTTON_STYLE} />
         <Button
           isLarge
           label={getServiceLabel(call)}
           isDisabled={codeFormat !== null && code === ''}
           onPress={() => onConfirm(code)}
-          style={BUTTON_STYLE}
+          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </>

@@ -17,7 +17,7 @@ export function DevicesPlaceholder({ error, reload }: Omit<DevicesResult, 'devic
       size={160}
       title="Couldn't load your devices"
       message={getErrorMessage(error)}
-      action={{ label: 'Try again', onPress: reload }}
+      action={{ label: 'Retry', onPress: reload }}
     />
   );
 }

@@ -7,7 +7,7 @@ import { deleteConfigEntry, fetchPendingFlows, ignoreFlow, type PendingFlow } fr
 import { fetchIntegrationNames } from '../../hub/devices';
 import { fetchTranslations } from '../../hub/translations';
 import { useConnection, useHome } from '../../runtime/hooks';
-import { Button, ListRow, Notice, SPACING, Surface, useOverlays } from '../../ui';
+import { Button, ListRow, Notice, RowActions, SPACING, Surface, useOverlays } from '../../ui';
 import { useHubQuery } from '../controls';
 import { getIntegrationIcon } from './device-list';
 import { getFlowTitle } from './flow-text';
@@ -69,7 +69,7 @@ function DiscoveryCard({ discovery, onChange }: { discovery: Discovery; onChange
         title={title}
         subtitle={isReauth ? `${integrationName} needs you to sign in again` : integrationName}
       />
-      <View role="group" aria-label={`Actions for ${title}`} style={styles.actions}>
+      <RowActions name={title}>
         <Button
           variant="tonal"
           label={isReauth ? 'Sign in' : 'Set up'}
@@ -80,7 +80,7 @@ function DiscoveryCard({ discovery, onChange }: { discovery: Discovery; onChange
         {!isReauth && flow.context.unique_id !== undefined && (
           <Button variant="neutral" label="Ignore" isBusy={isIgnoring} onPress={() => void ignoreDevice()} />
         )}
-      </View>
+      </RowActions>
     </Surface>
   );
 }
@@ -138,6 +138,5 @@ export function DiscoverySection(): ReactNode {
 const styles = StyleSheet.create({
   cards: { gap: SPACING.gap },
   card: { paddingTop: 4 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap, paddingStart: 70, paddingBottom: 12 },
   error: { paddingTop: SPACING.gap },
 });

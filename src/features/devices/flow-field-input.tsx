@@ -44,8 +44,6 @@ function ChoiceInput({ field, label, hint, value, error, translate, onChange }: 
         ) : (
           <ListRow
             key={index}
-            icon={value === option.value ? 'radiobox-marked' : 'radiobox-blank'}
-            tone={value === option.value ? 'primary' : 'neutral'}
             title={title}
             isSelected={value === option.value}
             onPress={() => onChange(option.value)}

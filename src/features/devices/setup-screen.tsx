@@ -33,7 +33,7 @@ function Setup({ flowId }: { flowId: string }): ReactNode {
       );
     }
     if (error === null) return <Skeleton rowCount={3} />;
-    const action = { label: 'Try again', onPress: () => flow.refresh() };
+    const action = { label: 'Retry', onPress: () => flow.refresh() };
     return (
       <EmptyState
         icon="alert-circle-outline"

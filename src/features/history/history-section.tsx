@@ -36,7 +36,7 @@ function Message({ icon, title, message, onRetry }: MessageProps): ReactNode {
       <Text variant="state" isSecondary isCentered>
         {message}
       </Text>
-      {onRetry && <Button variant="tonal" label="Try again" onPress={onRetry} />}
+      {onRetry && <Button variant="tonal" label="Retry" onPress={onRetry} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type EntityState, formatDuration, formatPercent, formatState, getStateTone, type Tone } from '../../entities';
 import { useHome } from '../../runtime/hooks';
-import { MIN_TARGET_SIZE, Text, type Theme, useTheme } from '../../ui';
+import { ACCENTS, MIN_TARGET_SIZE, Text, type Theme, useTheme } from '../../ui';
 import type { TimelineHistory } from './load-history';
 import { formatMoment, type Period } from './periods';
 import { ScrubArea, ScrubLabel, useTimeScale } from './scrubber';
@@ -15,7 +15,7 @@ const SPARE_TONES: Tone[] = ['cool', 'secure', 'media', 'heat', 'fan', 'on', 'tr
 
 /** Gives each state its tone on a card. A state without one, or whose tone is taken, gets a spare tone. */
 function assignColors(entity: EntityState, states: string[], theme: Theme): Map<string, string> {
-  const { colors, isDark, isHighContrast } = theme;
+  const { colors, isHighContrast } = theme;
   const usedTones = new Set<Tone>();
   function selectColor(state: string): string {
     if (OUTAGE_STATES.has(state)) return colors.card;
@@ -24,8 +24,7 @@ function assignColors(entity: EntityState, states: string[], theme: Theme): Map<
     const tone = [ownTone, ...SPARE_TONES].find((candidate) => candidate !== 'neutral' && !usedTones.has(candidate));
     if (!tone) return colors.secondaryText;
     usedTones.add(tone);
-    // A fill is too faint on its own, except the yellow one in the light theme.
-    return tone === 'on' && !isDark && !isHighContrast ? colors.tones.on.fill : colors.tones[tone].text;
+    return isHighContrast ? colors.tones[tone].text : ACCENTS[tone];
   }
   return new Map(states.map((state) => [state, selectColor(state)]));
 }

@@ -31,7 +31,7 @@ export function AlertImage({ alert, target }: { alert: Alert; target: WebTarget 
   if (state === 'tooLarge') {
     return (
       <Text variant="state" isSecondary>
-        The picture is larger than 10 MB, so it isn’t shown.
+        The picture is larger than 10 MB, so it isn&apos;t shown.
       </Text>
     );
   }
@@ -40,7 +40,7 @@ export function AlertImage({ alert, target }: { alert: Alert; target: WebTarget 
     <>
       {state === 'failed' && (
         <Text variant="state" isSecondary aria-live="polite">
-          Couldn’t load the picture.
+          Couldn&apos;t load the picture.
         </Text>
       )}
       <Button

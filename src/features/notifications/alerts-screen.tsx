@@ -6,7 +6,7 @@ import { ButtonRow, Chip, EmptyState, Screen, Section, SwitchRow, useOverlays } 
 import { ConnectionBanner, ServerScope } from '../controls';
 import { HealthSection } from './health-section';
 import { useAlertController, useAlertSettings } from './hooks';
-import { PermissionHint } from './permission-hint';
+import { NotificationPermissionHint } from './permission-hint';
 import { QueueSection } from './queue-section';
 
 function ServerAlertSettings(): ReactNode {
@@ -33,7 +33,7 @@ function ServerAlertSettings(): ReactNode {
           onChange={(isOn) => void runReportingErrors(() => setEnabled(isOn))}
         />
       </Section>
-      {settings?.isPermissionMissing && <PermissionHint />}
+      {settings?.isPermissionMissing && <NotificationPermissionHint />}
       {settings?.isEnabled ? (
         <>
           <HealthSection settings={settings} />

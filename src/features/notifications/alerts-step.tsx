@@ -5,7 +5,7 @@ import { useServer } from '../../runtime/hooks';
 import { Button, Illustration, ListRow, Notice, Section, SPACING, Text, useOverlays } from '../../ui';
 import { ServerScope } from '../controls';
 import { useAlertController, useAlertSettings } from './hooks';
-import { PermissionHint } from './permission-hint';
+import { NotificationPermissionHint } from './permission-hint';
 import { QUEUE_EXPLANATION, QUEUE_NEEDS_ADMIN, QUEUE_QUESTION } from './queue-texts';
 import { useQueueChoice } from './use-queue-choice';
 
@@ -75,7 +75,7 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
           />
         </Section>
       </View>
-      {settings?.isPermissionMissing && <PermissionHint />}
+      {settings?.isPermissionMissing && <NotificationPermissionHint />}
       {failure && (
         <Notice kind="warning" icon="tray-alert" title="Alerts are on, but missed ones aren't kept" message={failure} />
       )}

@@ -3,7 +3,7 @@ import { getErrorMessage } from '../../common/error-messages';
 import { isOnline } from '../../connection/connection-status';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useConnectionStatus, useObservable, useServer } from '../../runtime/hooks';
-import { type Action, Button, ListRow, Notice, Section, useOverlays } from '../../ui';
+import { type Action, Button, ButtonListRow, Notice, Section, useOverlays } from '../../ui';
 import { type AlertSettings, getQueueState, isRegistrationCurrent } from './alert-settings';
 import { useAlertController } from './hooks';
 
@@ -125,13 +125,7 @@ export function HealthSection({ settings }: { settings: AlertSettings }): ReactN
     <>
       <Section title={isFailing ? 'Delivery needs attention' : summary}>
         {checks.map(({ title, subtitle, state, fix }) => (
-          <ListRow
-            key={title}
-            title={title}
-            subtitle={subtitle}
-            {...CHECK_STYLES[state]}
-            trailing={fix && <Button variant="tonal" {...fix} />}
-          />
+          <ButtonListRow key={title} title={title} subtitle={subtitle} {...CHECK_STYLES[state]} button={fix} />
         ))}
       </Section>
       <TestAlertButton isDisabled={channelCheck.state !== 'healthy'} />

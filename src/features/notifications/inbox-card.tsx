@@ -22,10 +22,10 @@ export interface InboxCardProps {
 
 export function InboxCard(props: InboxCardProps): ReactNode {
   const { icon, tone, title, message, caption, isUnread, onPress, removal, children } = props;
-  const { colors } = useTheme();
+  const { colors, hasLargeFont } = useTheme();
   const content = (
     <>
-      <IconCircle name={icon} tone={tone} size={ICON_SIZE} />
+      {!hasLargeFont && <IconCircle name={icon} tone={tone} size={ICON_SIZE} />}
       <View style={styles.text}>
         {!!title && <Text variant="name">{title}</Text>}
         {!!message && <Text isSecondary={!!title}>{message}</Text>}
@@ -53,7 +53,7 @@ export function InboxCard(props: InboxCardProps): ReactNode {
           <IconButton icon="close" color={colors.secondaryText} {...removal} />
         </View>
       </View>
-      {!!children && <View style={styles.details}>{children}</View>}
+      {!!children && <View style={[styles.details, !hasLargeFont && styles.indented]}>{children}</View>}
     </Surface>
   );
 }
@@ -74,10 +74,6 @@ const styles = StyleSheet.create({
   captionText: { flexShrink: 1 },
   unreadDot: { width: 8, height: 8, borderRadius: 4 },
   removal: { padding: 4 },
-  details: {
-    gap: 10,
-    paddingStart: SPACING.margin + ICON_SIZE + ICON_GAP,
-    paddingEnd: SPACING.margin,
-    paddingBottom: SPACING.margin,
-  },
+  details: { gap: 10, paddingHorizontal: SPACING.margin, paddingBottom: SPACING.margin },
+  indented: { paddingStart: SPACING.margin + ICON_SIZE + ICON_GAP },
 });

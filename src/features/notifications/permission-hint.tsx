@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
-import { useRuntime } from '../../runtime/context';
-import { Notice, useOverlays } from '../../ui';
+import { PermissionHint } from '../permissions';
 
-export function PermissionHint(): ReactNode {
-  const { permissions } = useRuntime().platform;
-  const { runReportingErrors } = useOverlays();
+export function NotificationPermissionHint(): ReactNode {
   return (
-    <Notice
-      kind="warning"
+    <PermissionHint
       icon="bell-off-outline"
       title="Notifications aren't allowed"
       message="Allow them in the system settings, then turn alerts on."
-      action={{ label: 'Open settings', onPress: () => void runReportingErrors(() => permissions.openSettings()) }}
     />
   );
 }

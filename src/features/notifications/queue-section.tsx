@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useCanControl, useObservable, useServer } from '../../runtime/hooks';
-import { Button, ListRow, Notice, Section, SwitchRow, useOverlays } from '../../ui';
+import { ButtonListRow, ListRow, Notice, Section, SwitchRow, useOverlays } from '../../ui';
 import { type AlertSettings, getQueueState, type QueueState } from './alert-settings';
 import { useAlertController } from './hooks';
 import { QUEUE_EXPLANATION, QUEUE_NEEDS_ADMIN, QUEUE_QUESTION } from './queue-texts';
@@ -27,6 +27,11 @@ export function QueueSection({ settings }: { settings: AlertSettings }): ReactNo
   const { failure, choose } = useQueueChoice();
   const state = getQueueState(settings);
   const problemTitle = PROBLEM_TITLES[state];
+  const repairButton = {
+    label: state === 'notSetUp' ? 'Set up' : 'Repair',
+    isDisabled: !canControl,
+    onPress: () => void choose(true),
+  };
 
   async function changeAnswer(keepsAlerts: boolean): Promise<void> {
     const question = { title: QUEUE_QUESTION, message: QUEUE_EXPLANATION, confirmLabel: 'Keep alerts' };
@@ -60,21 +65,12 @@ export function QueueSection({ settings }: { settings: AlertSettings }): ReactNo
         />
         {isSettingUp && <ListRow icon="timer-sand" title="Setting up…" subtitle="Testing the automation on your hub" />}
         {!isSettingUp && problemTitle && (
-          <ListRow
+          <ButtonListRow
             icon="alert-outline"
             tone="transition"
             title={problemTitle}
             subtitle={userIsAdmin ? undefined : getMemberAdvice(state, hubVersion)}
-            trailing={
-              userIsAdmin && (
-                <Button
-                  variant="tonal"
-                  label={state === 'notSetUp' ? 'Set up' : 'Repair'}
-                  isDisabled={!canControl}
-                  onPress={() => void choose(true)}
-                />
-              )
-            }
+            button={userIsAdmin ? repairButton : undefined}
           />
         )}
         {userIsAdmin && settings.queue && !isSettingUp && (

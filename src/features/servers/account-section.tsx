@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import { isOnline } from '../../connection/connection-status';
 import type { Server } from '../../connection/server';
 import { useRuntime } from '../../runtime/context';
 import { useConnectionStatus } from '../../runtime/hooks';
-import { Button, ListRow, Section, Sheet, Text, useOverlays } from '../../ui';
+import { Button, ListRow, RowSpinner, Section, Sheet, Text, useOverlays } from '../../ui';
 import { openSignIn } from './navigation';
 import type { DeletionResult } from './remove-server';
 
@@ -64,7 +63,7 @@ export function AccountSection({ server }: { server: Server }): ReactNode {
     await runAction('delete', async () => listRemainingSteps(server, await servers.deleteServer(server.id)));
   }
 
-  const spinner = <ActivityIndicator size={20} aria-label="Working" style={{ padding: 14 }} />;
+  const spinner = <RowSpinner label="Working" />;
   const isDisabled = runningAction !== null;
   return (
     <Section title="Account" footnote={`Home Assistant ${server.hubVersion}`}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
-import { IconButton, ListRow, Notice, Section, SectionTitle, SPACING } from '../../ui';
+import { IconButton, ListRow, RowSpinner, Section, SectionTitle, SPACING } from '../../ui';
+import { PermissionHint } from '../permissions';
 import type { DiscoveredHub } from './discovered-hubs';
 import { findServerByUrl } from './sign-in';
 import { useDiscovery } from './use-discovery';
@@ -16,12 +16,8 @@ interface DiscoverySectionProps {
   onSelect(hub: DiscoveredHub): void;
 }
 
-function Spinner({ label }: { label: string }): ReactNode {
-  return <ActivityIndicator size={20} aria-label={label} style={{ padding: 14 }} />;
-}
-
 export function DiscoverySection({ busyKey, onSelect }: DiscoverySectionProps): ReactNode {
-  const { platform, serverRecords } = useRuntime();
+  const { serverRecords } = useRuntime();
   const servers = useObservable(serverRecords);
   const { phase, hubs, restart } = useDiscovery();
 
@@ -29,12 +25,10 @@ export function DiscoverySection({ busyKey, onSelect }: DiscoverySectionProps): 
     return (
       <View style={{ gap: SPACING.gap }}>
         <SectionTitle>{TITLE}</SectionTitle>
-        <Notice
-          kind="warning"
+        <PermissionHint
           icon="lan-disconnect"
           title="Local network access is off"
           message="The app needs it to find and reach a hub at home. A remote address works without it."
-          action={{ label: 'Open settings', onPress: () => void platform.permissions.openSettings() }}
         />
       </View>
     );
@@ -50,7 +44,7 @@ export function DiscoverySection({ busyKey, onSelect }: DiscoverySectionProps): 
           subtitle={findServerByUrl(servers, hub.origins) ? `${hub.origins[0]} · Already added` : hub.origins[0]}
           hasChevron={busyKey !== hub.key}
           isDisabled={busyKey !== null}
-          trailing={busyKey === hub.key && <Spinner label="Connecting" />}
+          trailing={busyKey === hub.key && <RowSpinner label="Connecting" />}
           onPress={() => onSelect(hub)}
         />
       ))}
@@ -59,7 +53,7 @@ export function DiscoverySection({ busyKey, onSelect }: DiscoverySectionProps): 
           icon="radar"
           title="Looking for your hub…"
           subtitle="This takes a few seconds."
-          trailing={<Spinner label="Searching" />}
+          trailing={<RowSpinner label="Searching" />}
         />
       )}
       {hubs.length === 0 && phase !== 'searching' && (

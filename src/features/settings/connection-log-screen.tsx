@@ -9,6 +9,7 @@ import {
   Button,
   ButtonRow,
   EmptyState,
+  EQUAL_BUTTON_STYLE,
   Screen,
   Section,
   SectionTitle,
@@ -51,10 +52,10 @@ export function ConnectionLogScreen(): ReactNode {
         isLarge
         variant="tonal"
         label="Share text"
-        style={styles.button}
+        style={EQUAL_BUTTON_STYLE}
         onPress={() => shareReport((text) => settings.shareText(text))}
       />
-      <Button isLarge label="Share file" style={styles.button} onPress={() => shareReport(shareFile)} />
+      <Button isLarge label="Share file" style={EQUAL_BUTTON_STYLE} onPress={() => shareReport(shareFile)} />
     </ButtonRow>
   );
   const header = (
@@ -91,5 +92,4 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.margin, paddingTop: 4 },
   header: { gap: SPACING.sectionGap, paddingBottom: SPACING.gap },
   entry: { paddingHorizontal: SPACING.margin, paddingVertical: 12, marginBottom: SPACING.gap, gap: 2 },
-  button: { flexGrow: 1, flexBasis: 130 },
 });

@@ -16,7 +16,12 @@ const THEME_OPTIONS: { value: ThemePreference; label: string }[] = [
 function PreviewColumn({ theme, side }: { theme: ThemePreference; side: 'start' | 'end' }): ReactNode {
   const isSystemDark = useColorScheme() === 'dark';
   const isDark = { system: side === 'end', light: false, dark: true, highContrast: isSystemDark }[theme];
-  const { colors, outline } = createTheme({ isDark, isHighContrast: theme === 'highContrast', isTv: false });
+  const { colors, outline } = createTheme({
+    isDark,
+    isHighContrast: theme === 'highContrast',
+    isTv: false,
+    hasLargeFont: false,
+  });
   const { on, cool, secure } = colors.tones;
   const fills = side === 'start' ? [on.fill, colors.card, secure.fill] : [colors.card, cool.fill, colors.card];
   return (

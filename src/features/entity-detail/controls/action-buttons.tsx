@@ -33,6 +33,7 @@ export function ServiceButton(props: ServiceButtonProps): ReactNode {
       label={label ?? getServiceLabel(call)}
       isDisabled={isDisabled || props.isDisabled}
       onPress={() => void runCall(call)}
+      style={styles.button}
     />
   );
 }
@@ -46,5 +47,7 @@ export function PowerButton({ onFeature, offFeature }: { onFeature?: number; off
 }
 
 const styles = StyleSheet.create({
+  // Three buttons then fit one line at 360 dp.
+  button: { paddingHorizontal: 15 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: SPACING.gap },
 });

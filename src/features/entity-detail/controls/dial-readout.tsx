@@ -3,7 +3,7 @@ import type { Tone } from '../../../entities';
 import { Text, useTheme } from '../../../ui';
 
 /** The dial has a fixed size, so its text grows less than other text. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.15;
 const MAX_LARGE_VALUE_LENGTH = 7;
 
 export interface DialReadoutProps {

@@ -4,8 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import type { Tone } from '../../../entities';
-import { addAlpha, MIN_TARGET_SIZE, useTheme } from '../../../ui';
-import { ACCENTS, DISABLED_STYLE, THUMB_COLOR, THUMB_SHADOW } from './accents';
+import { ACCENTS, addAlpha, DISABLED_STYLE, MIN_TARGET_SIZE, THUMB_COLOR, THUMB_SHADOW, useTheme } from '../../../ui';
 import {
   createArcPath,
   DIAL_CENTER,

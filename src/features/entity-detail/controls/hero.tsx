@@ -38,7 +38,7 @@ export function StateHeader({ title, caption }: { title?: string; caption?: stri
   const text = title ?? presentation.stateLabel;
   return (
     <View>
-      <Text variant={text.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'value'} isCentered maxFontSizeMultiplier={1.4}>
+      <Text variant={text.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'value'} isCentered>
         {text}
       </Text>
       <Text isSecondary isCentered>

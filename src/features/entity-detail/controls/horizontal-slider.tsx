@@ -3,8 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { MIN_TARGET_SIZE, Text, useTheme } from '../../../ui';
-import { ACCENTS, DISABLED_STYLE, getTrackColor, THUMB_COLOR, THUMB_SHADOW } from './accents';
+import {
+  ACCENTS,
+  DISABLED_STYLE,
+  getTrackColor,
+  MIN_TARGET_SIZE,
+  Text,
+  THUMB_COLOR,
+  THUMB_SHADOW,
+  useTheme,
+} from '../../../ui';
 import { StepButton } from './step-button';
 import { type Adjustment, getSliderProps } from './use-adjustment';
 import { useDrag, useTrackTap } from './use-drag';

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { DURATION_MS, Icon, Touchable, useTheme } from '../../../ui';
+import {
+  ACCENTS,
+  DISABLED_STYLE,
+  DURATION_MS,
+  getTrackColor,
+  Icon,
+  ON_ACCENT_COLOR,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { useDetail } from '../detail-context';
-import { ACCENTS, DISABLED_STYLE, getTrackColor, ON_ACCENT_COLOR } from './accents';
 import { LARGE_CONTROL_SHAPE } from './vertical-slider';
 
 const PADDING = 8;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { DISABLED_STYLE, Icon, SPACING, Text, Touchable, useTheme } from '../../../ui';
 import { useDetail } from '../detail-context';
-import { DISABLED_STYLE } from './accents';
 
 const MAX_SINGLE_ROW_COUNT = 4;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { COVER_FEATURES, formatPercent, getNumberAttribute, hasFeature } from '../../../entities';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS } from '../../../ui';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
 import { Card } from '../controls/cards';
 import { Hero, StateBadge, StateHeader } from '../controls/hero';

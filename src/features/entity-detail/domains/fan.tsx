@@ -7,8 +7,7 @@ import {
   getStringAttribute,
   hasFeature,
 } from '../../../entities';
-import { Surface, SwitchRow } from '../../../ui';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS, Surface, SwitchRow } from '../../../ui';
 import { ActionRow, PowerButton } from '../controls/action-buttons';
 import { Hero, StateHeader } from '../controls/hero';
 import { AttributeOptionRow } from '../controls/option-row';

@@ -8,8 +8,7 @@ import {
   type ForecastType,
   parseForecastEvent,
 } from '../../../hub/forecast';
-import { Icon, Text, useTheme } from '../../../ui';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS, Icon, Text, useTheme } from '../../../ui';
 import { getFraction, type Range } from '../controls/range';
 import { SubscriptionStatus } from '../controls/subscription-status';
 import { useDetail } from '../detail-context';
@@ -25,7 +24,7 @@ function formatPeriod({ datetime, is_daytime }: ForecastPeriod, type: ForecastTy
 }
 
 function ForecastRow({ period, type, range }: { period: ForecastPeriod; type: ForecastType; range: Range }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeFont } = useTheme();
   const { entity, home } = useDetail();
   const { condition, temperature, templow, precipitation_probability: rainChance } = period;
   const formatTemperature = (value: number | null): string =>
@@ -54,11 +53,13 @@ function ForecastRow({ period, type, range }: { period: ForecastPeriod; type: Fo
       <Text isSecondary style={styles.temperature}>
         {formatTemperature(templow)}
       </Text>
-      <View style={[styles.track, { backgroundColor: colors.raised }]}>
-        <View style={{ flex: startFraction }} />
-        {temperature !== null && <View style={[styles.bar, { flex: Math.max(0, endFraction - startFraction) }]} />}
-        <View style={{ flex: 1 - endFraction }} />
-      </View>
+      {!hasLargeFont && (
+        <View style={[styles.track, { backgroundColor: colors.raised }]}>
+          <View style={{ flex: startFraction }} />
+          {temperature !== null && <View style={[styles.bar, { flex: Math.max(0, endFraction - startFraction) }]} />}
+          <View style={{ flex: 1 - endFraction }} />
+        </View>
+      )}
       <Text variant="name" style={styles.temperature}>
         {formatTemperature(temperature)}
       </Text>

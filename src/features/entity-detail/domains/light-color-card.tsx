@@ -1,8 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent, getNumberAttribute, type ServiceCall } from '../../../entities';
-import { Icon, MIN_TARGET_SIZE, SegmentedControl, Touchable, useTheme } from '../../../ui';
-import { DISABLED_STYLE, ON_ACCENT_COLOR } from '../controls/accents';
+import {
+  DISABLED_STYLE,
+  Icon,
+  MIN_TARGET_SIZE,
+  ON_ACCENT_COLOR,
+  SegmentedControl,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { Card } from '../controls/cards';
 import { HorizontalSlider } from '../controls/horizontal-slider';
 import { clamp, PERCENT_RANGE, type Range } from '../controls/range';
@@ -47,9 +54,11 @@ function SwatchRow({ swatches }: { swatches: Swatch[] }): ReactNode {
           aria-selected={isSelected}
           disabled={isDisabled}
           onPress={() => void callService('turn_on', data)}
-          style={[styles.swatch, { backgroundColor: color, borderColor: colors.divider }, outline]}
+          style={styles.target}
         >
-          {isSelected && <Icon name="check" color={ON_ACCENT_COLOR} />}
+          <View style={[styles.swatch, { backgroundColor: color, borderColor: colors.divider }, outline]}>
+            {isSelected && <Icon name="check" color={ON_ACCENT_COLOR} />}
+          </View>
         </Touchable>
       ))}
     </View>
@@ -138,9 +147,9 @@ export function LightColorCard(): ReactNode {
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 3, borderRadius: MIN_TARGET_SIZE / 2 },
   swatch: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
+    flex: 1,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
     alignItems: 'center',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatPercent, isDimmable, LIGHT_FEATURES } from '../../../entities';
-import { Button } from '../../../ui';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS, Button } from '../../../ui';
 import { ActionRow, PowerButton, ServiceButton } from '../controls/action-buttons';
 import { Hero, StateHeader } from '../controls/hero';
 import { useAttributeOptions, useOptionMenu } from '../controls/option-row';

@@ -10,8 +10,7 @@ import {
   type ServiceCall,
 } from '../../../entities';
 import { useNowMs } from '../../../runtime/hooks';
-import { FocusGroup, IconButton, Text, useTheme } from '../../../ui';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS, FocusGroup, IconButton, Text, useTheme } from '../../../ui';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
 import { Card } from '../controls/cards';
 import { HorizontalSlider } from '../controls/horizontal-slider';

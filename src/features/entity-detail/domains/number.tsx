@@ -6,7 +6,7 @@ import {
   getStringAttribute,
   parseNumericState,
 } from '../../../entities';
-import { ACCENTS } from '../controls/accents';
+import { ACCENTS } from '../../../ui';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
 import { Hero, StateBadge, StateHeader } from '../controls/hero';
 import { StepButton } from '../controls/step-button';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createServiceCall, getServiceLabel, getStringAttribute } from '../../../entities';
-import { Icon, Text, Touchable, useTheme } from '../../../ui';
-import { DISABLED_STYLE } from '../controls/accents';
+import { DISABLED_STYLE, Icon, Text, Touchable, useTheme } from '../../../ui';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
 import { Hero, StateBadge, StateHeader, useRelativeTime } from '../controls/hero';
 import { LargeSwitch } from '../controls/large-switch';
