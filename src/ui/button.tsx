@@ -41,7 +41,7 @@ export function Button({
   isBusy,
   style,
 }: ButtonProps): ReactNode {
-  const { colors, outline, isTv } = useTheme();
+  const { colors, outline, isTv, hasLargeFont } = useTheme();
   const { fill, text } = getButtonColors(variant, colors);
   return (
     <Touchable
@@ -59,7 +59,11 @@ export function Button({
         style,
       ]}
     >
-      {isBusy ? <ActivityIndicator size={18} color={text} /> : icon && <Icon name={icon} size={20} color={text} />}
+      {isBusy ? (
+        <ActivityIndicator size={18} color={text} />
+      ) : (
+        icon && !hasLargeFont && <Icon name={icon} size={20} color={text} />
+      )}
       <Text variant="name" color={text} isCentered style={styles.label}>
         {label}
       </Text>

@@ -71,16 +71,16 @@ export function Notice({ kind = 'info', icon, title, message, action }: NoticePr
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: 56, paddingStart: 14, paddingEnd: 4, borderRadius: 20, justifyContent: 'center' },
+  notice: { minHeight: 56, paddingStart: 12, paddingEnd: 6, borderRadius: 20, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   icon: { marginEnd: 10 },
   text: { flex: 1, paddingVertical: 10 },
-  lastText: { paddingEnd: 10 },
+  lastText: { paddingEnd: 8 },
   stackedText: { paddingBottom: 0 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },

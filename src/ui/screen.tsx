@@ -31,7 +31,7 @@ export function AppBar({ title, subtitle, kind = 'stack', actions, onBack = navi
   return (
     <View style={[styles.appBar, kind === 'tab' && styles.tabAppBar]}>
       {kind === 'stack' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-      <View style={styles.fill}>
+      <View style={[styles.fill, !actions && styles.titleWithoutActions]}>
         <Text
           variant={kind === 'tab' ? 'title' : 'appBar'}
           role="heading"
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
+  titleWithoutActions: { paddingEnd: 12 },
   tabAppBar: { minHeight: 72, paddingStart: 20 },
   content: {
     flexGrow: 1,

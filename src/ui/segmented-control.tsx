@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: RADIUS.pill,
   },
-  segment: { flexGrow: 1, paddingHorizontal: 8, justifyContent: 'center', borderRadius: MIN_TARGET_SIZE / 2 - 4 },
+  segment: { flexGrow: 1, paddingHorizontal: 10, justifyContent: 'center', borderRadius: MIN_TARGET_SIZE / 2 - 4 },
 });

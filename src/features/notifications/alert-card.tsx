@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDuration, type Tone } from '../../entities';
+import { formatDuration, formatPercent, type Tone } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useNowMs } from '../../runtime/hooks';
 import { Button, Icon, RADIUS, SPACING, Text, useTheme } from '../../ui';
@@ -42,12 +42,13 @@ function Chronometer({ timeMs }: { timeMs: number }): ReactNode {
 function ProgressBar({ current, max }: { current: number; max: number }): ReactNode {
   const { colors, outline } = useTheme();
   const percent = Math.round((current / max) * 100);
+  const label = formatPercent(percent, useRuntime().platform.device.info.locale);
   return (
-    <View accessible role="progressbar" aria-label={`${percent}%`} style={styles.status}>
+    <View accessible role="progressbar" aria-label={label} style={styles.status}>
       <View style={[styles.track, { backgroundColor: colors.raised }, outline]}>
         <View style={[styles.level, { width: `${percent}%`, backgroundColor: colors.primary }]} />
       </View>
-      <Text variant="label">{percent}%</Text>
+      <Text variant="label">{label}</Text>
     </View>
   );
 }
