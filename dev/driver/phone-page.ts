@@ -8,12 +8,14 @@ export interface PhonePageOptions extends BrowserContextOptions {
   previewUrl: string;
   hubUrl: string;
   isTv?: boolean;
+  /** Receives the URL of each request and socket of the page, from its first load on. */
+  onRequest?(url: string): void;
 }
 
 /** Opens the app alone, freshly installed, in a browser context of its own. */
 export async function openPhonePage(
   browser: Browser,
-  { previewUrl, hubUrl, isTv = false, ...contextOptions }: PhonePageOptions,
+  { previewUrl, hubUrl, isTv = false, onRequest, ...contextOptions }: PhonePageOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: { width: 412, height: 915 },
@@ -25,6 +27,8 @@ export async function openPhonePage(
     `window.name = '${PHONE_WINDOW_NAME}'; Object.assign(localStorage, ${JSON.stringify(storage)});`,
   );
   const page = await context.newPage();
+  page.on('request', (request) => onRequest?.(request.url()));
+  page.on('websocket', (socket) => onRequest?.(socket.url()));
   const pageError = new Promise<Error>((resolve) => page.once('pageerror', resolve));
   await page.goto(previewUrl, { timeout: LOAD_TIMEOUT_MS });
   const error = await Promise.race([

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useObservable } from '../../src/runtime/hooks';
 import { Button, Chip, Text } from '../../src/ui';
 import { FAKE_NETWORKS } from '../fake-platform/core';
@@ -15,12 +15,21 @@ const NETWORK_OPTIONS = [
   { label: 'No network', network: FAKE_NETWORKS.none },
 ];
 
+const PERMISSION_LABELS: Record<(typeof PERMISSION_NAMES)[number], string> = {
+  localNetwork: 'Local network',
+  location: 'Location',
+  backgroundLocation: 'Background location',
+  notifications: 'Notifications',
+  activityRecognition: 'Physical activity',
+  microphone: 'Microphone',
+};
+
 function resetDevice(): void {
   localStorage.clear();
   window.location.assign('/');
 }
 
-export function CorePanel({ platform, runtime }: PanelProps): ReactNode {
+export function CorePanel({ platform, runtime, setFontScale }: PanelProps): ReactNode {
   const { network, permissions, isForeground, device } = platform;
   const { networkId } = useObservable(network);
   const grantedNames = useObservable(permissions.grantedNames);
@@ -28,6 +37,8 @@ export function CorePanel({ platform, runtime }: PanelProps): ReactNode {
   const isLocked = useObservable(device.isKeyguardShowing);
   const lastOpenedUrl = useObservable(device.openedUrls).at(-1);
   const deniesPrompts = useObservable(permissions.deniesPrompts);
+  const [hasLargeFont, setLargeFont] = useState(false);
+  useEffect(() => setFontScale(hasLargeFont ? 2 : 1), [setFontScale, hasLargeFont]);
   return (
     <>
       <PanelGroup title="Network" footnote={`To try remote access, enter ${FAKE_EXTERNAL_URL} as the external URL.`}>
@@ -46,7 +57,7 @@ export function CorePanel({ platform, runtime }: PanelProps): ReactNode {
           return (
             <Chip
               key={name}
-              label={name}
+              label={PERMISSION_LABELS[name]}
               isSelected={isGranted}
               onPress={() => permissions.setGranted(name, !isGranted)}
             />
@@ -62,6 +73,7 @@ export function CorePanel({ platform, runtime }: PanelProps): ReactNode {
       <PanelGroup title="Device">
         <Chip label="App in foreground" isSelected={isVisible} onPress={() => isForeground.set(!isVisible)} />
         <Chip label="Screen locked" isSelected={isLocked} onPress={() => device.isKeyguardShowing.set(!isLocked)} />
+        <Chip label="200 % font size" isSelected={hasLargeFont} onPress={() => setLargeFont(!hasLargeFont)} />
         <Button
           variant="neutral"
           label="Erase device"

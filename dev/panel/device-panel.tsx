@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Text } from '../../src/ui';
 import { CorePanel } from './core-panel';
 import type { PanelProps } from './panel-controls';
 import { AssistPanel } from './assist-panel';
@@ -15,7 +16,15 @@ import { WidgetPanel } from './widgets-panel';
 /** Drives the fake phone from outside the app's own UI. */
 export function DevicePanel(props: PanelProps): ReactNode {
   return (
-    <ScrollView role="complementary" aria-label="Device panel" contentContainerStyle={{ padding: 20, gap: 12 }}>
+    <ScrollView role="complementary" aria-label="Device panel" contentContainerStyle={{ padding: 20, gap: 20 }}>
+      <View style={{ paddingHorizontal: 4, gap: 4 }}>
+        <Text variant="headline" role="heading">
+          Device panel
+        </Text>
+        <Text isSecondary>
+          These controls drive the fake phone. To start, press Add server, choose Home and log in as admin / admin.
+        </Text>
+      </View>
       <CorePanel {...props} />
       <NotificationPanel {...props} />
       <SensorPanel {...props} />

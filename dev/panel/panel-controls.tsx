@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Section } from '../../src/ui';
+import { SectionTitle, SPACING, Text } from '../../src/ui';
 import type { PreviewHandle } from '../preview/preview-handle';
 
 export type PanelProps = PreviewHandle;
@@ -16,8 +16,14 @@ export function PanelGroup({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Section isPadded title={title} footnote={footnote}>
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 }}>{children}</View>
-    </Section>
+    <View style={{ gap: 4 }}>
+      <SectionTitle>{title}</SectionTitle>
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap, rowGap: 2 }}>{children}</View>
+      {footnote && (
+        <Text variant="state" isSecondary style={{ paddingHorizontal: 4 }}>
+          {footnote}
+        </Text>
+      )}
+    </View>
   );
 }

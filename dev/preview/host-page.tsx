@@ -42,7 +42,13 @@ export function HostPage(): ReactNode {
             name={PHONE_WINDOW_NAME}
             title="App"
             src={window.location.href}
-            style={{ ...DEVICE_SIZES[deviceKind], flexShrink: 0, border: '8px solid #15191E', borderRadius: 32 }}
+            style={{
+              ...DEVICE_SIZES[deviceKind],
+              maxHeight: 'calc(100vh - 120px)',
+              flexShrink: 0,
+              border: '8px solid #15191E',
+              borderRadius: 32,
+            }}
           />
         </ScrollView>
         <View style={{ width: 400 }}>{handle && <DevicePanel {...handle} />}</View>

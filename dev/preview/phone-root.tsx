@@ -5,6 +5,7 @@ import { createRuntime } from '../../src/runtime/create-runtime';
 import { startFocusSearch } from '../tv-remote/focus-search';
 import { createBrowserPlatform } from './browser-platform';
 import { FAKE_VIEWS } from './fake-views';
+import { createFontScaleSetter } from './font-scale';
 import { addServerWithLogin } from './login-flow';
 import { HUB_URL_KEY, READY_MESSAGE } from './preview-handle';
 
@@ -23,6 +24,7 @@ export function createPhoneRoot(): ComponentType {
     runtime,
     addServer: async (username, password) => void (await addServerWithLogin(runtime, hubUrl, { username, password })),
     navigate: (path) => router.navigate(path),
+    setFontScale: createFontScaleSetter(),
   };
   window.parent.postMessage(READY_MESSAGE, window.location.origin);
 

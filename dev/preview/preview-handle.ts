@@ -19,6 +19,8 @@ export interface PreviewHandle {
   /** Signs in and registers without the onboarding screens. */
   addServer(username: string, password: string): Promise<void>;
   navigate(path: string): void;
+  /** Imitates Android's font size setting: 2 is 200 %. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Locator, Page } from 'playwright-core';
 import { navigate, openPhonePage, signIn } from '../driver/phone-page';
 import { FakeHub } from '../fake-hub';
 import type { Scene } from './scene';
@@ -16,23 +16,43 @@ export function listSceneFiles(): string[] {
 export interface SceneOptions {
   browser: Browser;
   previewUrl: string;
-  onCapture(page: Page, name: string): Promise<void>;
+  onCapture(page: Page, name: string, subject?: Locator): Promise<void>;
+  /** Receives the URL of each request and socket, of the page and of the app's transport. It can repeat. */
+  onRequest?(url: string): void;
+  onHubStart?(hub: FakeHub): void;
 }
 
-async function runOnHub(scene: Scene, hub: FakeHub, { browser, previewUrl, onCapture }: SceneOptions): Promise<void> {
+async function runInPage(scene: Scene, startHub: () => Promise<FakeHub>, options: SceneOptions): Promise<void> {
+  const { browser, previewUrl, onCapture, onRequest } = options;
   const { user = 'admin', isTv } = scene;
-  const screen = isTv ? TV_SCREEN : PHONE_SCREEN;
-  const page = await openPhonePage(browser, { ...screen, previewUrl, hubUrl: hub.url, isTv, reducedMotion: 'reduce' });
+  const hub = await startHub();
+  const page = await openPhonePage(browser, {
+    ...(isTv ? TV_SCREEN : PHONE_SCREEN),
+    previewUrl,
+    hubUrl: hub.url,
+    isTv,
+    reducedMotion: 'reduce',
+    onRequest,
+  });
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
+
+  // The transport also records requests that never reach the browser, such as those made without a network.
+  async function reportTransportRecords(): Promise<void> {
+    const urls = await page.evaluate(() => window.preview.platform.transport.records.map(({ url }) => url));
+    for (const url of urls) onRequest?.(url);
+  }
+
+  async function capture(name: string, subject?: Locator): Promise<void> {
+    await subject?.waitFor();
+    await onCapture(page, name, subject);
+    await reportTransportRecords();
+  }
+
   try {
     if (user !== 'nobody') await signIn(page, { username: user, password: user });
-    await scene.run({
-      page,
-      hub,
-      navigate: (target) => navigate(page, target),
-      capture: (name) => onCapture(page, name),
-    });
+    await scene.run({ page, hub, startHub, capture, navigate: (target) => navigate(page, target) });
+    await reportTransportRecords();
   } catch (error) {
     throw pageErrors[0] ?? error;
   } finally {
@@ -41,12 +61,18 @@ async function runOnHub(scene: Scene, hub: FakeHub, { browser, previewUrl, onCap
   if (pageErrors[0]) throw pageErrors[0];
 }
 
-/** Runs `scene` on its own fake hub and fake phone. Rejects when the page throws an uncaught error. */
+/** Runs `scene` on its own fake hubs and fake phone. Rejects when the page throws an uncaught error. */
 export async function runScene(scene: Scene, options: SceneOptions): Promise<void> {
-  const hub = await FakeHub.start();
+  const hubs: FakeHub[] = [];
+  async function startHub(): Promise<FakeHub> {
+    const hub = await FakeHub.start();
+    hubs.push(hub);
+    options.onHubStart?.(hub);
+    return hub;
+  }
   try {
-    await runOnHub(scene, hub, options);
+    await runInPage(scene, startHub, options);
   } finally {
-    await hub.stop();
+    await Promise.all(hubs.map((hub) => hub.stop()));
   }
 }

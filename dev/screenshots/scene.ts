@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import type { FakeHub } from '../fake-hub';
 
 export interface SceneContext {
@@ -6,9 +6,14 @@ export interface SceneContext {
   page: Page;
   /** A fake hub with the furnished home, for this scene alone. */
   hub: FakeHub;
+  /** Starts another fake hub, which stops with the scene. */
+  startHub(): Promise<FakeHub>;
   navigate(path: string): Promise<void>;
-  /** Saves the current screen in every requested theme and size. Wait for its content first. */
-  capture(name: string): Promise<void>;
+  /**
+   * Saves the current screen in every requested theme and size, with `subject` scrolled into view. Without a subject,
+   * wait for the screen's content first.
+   */
+  capture(name: string, subject?: Locator): Promise<void>;
 }
 
 /** A walk through some states of one feature, on a freshly installed app. Each file in scenes/ exports `scenes`. */

@@ -54,6 +54,11 @@ export class CommandRegistry {
     this.handlers.delete(type);
   }
 
+  /** The command then gets no answer, while the socket stays healthy. */
+  suspend(type: string): void {
+    this.handlers.set(type, () => new Promise(() => undefined));
+  }
+
   get(type: string): CommandHandler<JsonObject> | undefined {
     return this.handlers.get(type);
   }

@@ -1,29 +1,26 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+import type { Card } from '../../../src/features/dashboards/store/records';
 import type { Scene } from '../scene';
 
-function getButton(page: Page, name: string | RegExp) {
+function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name }).first();
 }
 
 async function jumpToArea(page: Page, areaName: string): Promise<void> {
   await getButton(page, 'Jump to area').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: areaName })
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: areaName }).click();
   await page.getByRole('heading', { name: areaName }).waitFor();
 }
 
-async function selectNewDashboard(page: Page, title: string, entityIds: string[]): Promise<void> {
+async function selectNewDashboard(page: Page, title: string, cards: Pick<Card, 'entityId' | 'kind'>[]): Promise<void> {
   await page.evaluate(
     (draft) => {
       const { dashboards, preferences, connections } = window.preview.runtime;
-      const cards = draft.entityIds.map((entityId) => ({ entityId, kind: 'toggle' as const }));
       const serverId = connections.selected.get()?.serverId ?? '';
-      const result = dashboards.create(serverId, draft.title, [{ title: 'Before work', cards }]);
+      const result = dashboards.create(serverId, draft.title, [{ title: 'Before work', cards: draft.cards }]);
       if (result.type === 'saved') preferences.update({ selectedDashboardId: result.dashboardId });
     },
-    { title, entityIds },
+    { title, cards },
   );
 }
 
@@ -76,6 +73,7 @@ export const scenes: Scene[] = [
     async run({ page, capture }) {
       await page.setViewportSize({ width: 1280, height: 800 });
       await getButton(page, /^Living room Thermostat/).click();
+      await page.getByText(/previous 24 hours/).waitFor();
       await capture('dashboard-two-panes');
     },
   },
@@ -88,9 +86,20 @@ export const scenes: Scene[] = [
       hub.setState('switch.coffee_maker', 'on', { friendly_name: 'The espresso machine beside the kitchen window' });
       hub.setState('light.kitchen_spotlights', 'unavailable');
       const entityIds = ['switch.coffee_maker', 'light.kitchen_spotlights', 'light.old_lamp', 'cover.garage_door'];
-      await selectNewDashboard(page, 'Weekday mornings and evenings', entityIds);
+      await selectNewDashboard(
+        page,
+        'Weekday mornings and evenings',
+        entityIds.map((entityId) => ({ entityId, kind: 'toggle' })),
+      );
       await page.getByText('No longer on your hub').waitFor();
       await capture('dashboard-stored');
+      await selectNewDashboard(page, 'Outside', [
+        { entityId: 'weather.home', kind: 'weather' },
+        { entityId: 'media_player.living_room_speaker', kind: 'media' },
+        { entityId: 'camera.doorbell', kind: 'camera' },
+      ]);
+      await getButton(page, 'Outside, switch dashboard').waitFor();
+      await capture('dashboard-wide-cards');
     },
   },
   {

@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { waitForSkeleton } from '../steps';
 
 async function openBridgeMenu({ page, navigate }: SceneContext): Promise<void> {
   await navigate('/devices');
@@ -43,14 +44,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'devices-loading',
+    async run({ page, hub, navigate, capture }) {
+      hub.core.commands.suspend('config_entries/get');
+      await navigate('/devices');
+      await waitForSkeleton(page);
+      await capture('devices-loading');
+    },
+  },
+  {
     name: 'devices-states',
     user: 'member',
     async run({ page, hub, navigate, capture }) {
       hub.core.commands.remove('config_entries/get');
-      hub.faults.latencyMs = 1_500;
       await navigate('/devices');
-      await capture('devices-loading');
-      hub.faults.reset();
       await page.getByText("Couldn't load your devices").waitFor();
       await capture('devices-error');
 
@@ -73,8 +80,7 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Enter its address' }).click();
       await page.getByLabel('Host').fill('192.168.1.4');
       await page.getByRole('button', { name: 'Continue' }).click();
-      await page.getByText(/did not answer/).scrollIntoViewIfNeeded();
-      await capture('devices-setup-form');
+      await capture('devices-setup-form', page.getByText(/did not answer/));
       await page.getByLabel('Host').fill('192.168.1.40');
       await page.getByRole('button', { name: 'Continue' }).click();
       await page.getByText('Hue Bridge is set up').waitFor();

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { Scene } from '../scene';
+import { pressButton, revokeSession, waitForSkeleton } from '../steps';
 
 const LOVELACE_CONFIG = {
   views: [
@@ -20,8 +21,11 @@ const LOVELACE_CONFIG = {
   ],
 };
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
+/** Leaves the mouse button down. A capture resizes the page and so moves the drop index: make it the last step. */
+async function dragCard(page: Page, name: string, targetY: number): Promise<void> {
+  await page.getByRole('button', { name: `Move ${name}` }).hover();
+  await page.mouse.down();
+  await page.mouse.move(370, targetY, { steps: 12 });
 }
 
 async function enterName(page: Page, name: string): Promise<void> {
@@ -36,7 +40,7 @@ export const scenes: Scene[] = [
       await navigate('/dashboards');
       await page.getByText('No dashboards yet').waitFor();
       await capture('editor-list-empty');
-      await pressButton(page, 'Start empty');
+      await pressButton(page, /^Start empty/);
       await enterName(page, 'Everything for the weekend guests in the annexe');
       await page.getByText('No cards yet').last().waitFor();
       await capture('editor-empty');
@@ -48,16 +52,16 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Dashboard options');
       await capture('editor-menu');
       await hub.stop();
-      await pressButton(page, 'Share with household');
-      await page.getByRole('button', { name: 'Back', exact: true }).last().click();
-      await pressButton(page, 'Start from your areas');
+      await pressButton(page, /^Share with household/);
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Start from your areas/);
       await enterName(page, 'Whole home');
       await page.getByRole('button', { name: 'Undo last change' }).waitFor();
       await capture('editor-long');
-      await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+      await pressButton(page, 'Back');
       await page.getByText('Your dashboards').waitFor();
       await capture('editor-list-offline');
-      await pressButton(page, 'Import from your hub');
+      await pressButton(page, /^Import from your hub/);
       await page.getByText('Your hub is needed').waitFor();
       await capture('editor-import-offline');
     },
@@ -72,7 +76,7 @@ export const scenes: Scene[] = [
         await connection?.sendCommand({ type: 'lovelace/config/save', url_path: entry.url_path, config });
       }, LOVELACE_CONFIG);
       await navigate('/dashboards/import');
-      await pressButton(page, 'Overview');
+      await pressButton(page, /^Overview/);
       await page.getByText('builds this dashboard automatically').waitFor();
       await capture('editor-import-generated');
       await pressButton(page, 'Close');
@@ -81,18 +85,16 @@ export const scenes: Scene[] = [
       await capture('editor-import-preview');
       await pressButton(page, 'Import 7 cards');
 
-      await page.getByRole('button', { name: 'Move Living room Ceiling' }).hover();
-      await page.mouse.down();
-      await page.mouse.move(370, 410, { steps: 12 });
-      await capture('editor-drag');
-      await page.mouse.up();
-      await page.getByText('4 cards', { exact: true }).waitFor();
+      await page.getByRole('button', { name: 'Move Living room Ceiling' }).waitFor();
       await capture('editor-cards');
-      await pressButton(page, 'Living room Ceiling, Toggle');
+      await pressButton(page, /^Living room Ceiling, Toggle/);
       await capture('editor-card');
       await pressButton(page, 'Close');
-      await pressButton(page, 'Old fountain, No longer');
+      await pressButton(page, /^Old fountain, No longer/);
       await capture('editor-card-missing');
+      await pressButton(page, 'Close');
+      await dragCard(page, 'Living room Ceiling', 410);
+      await capture('editor-drag');
     },
   },
   {
@@ -111,10 +113,7 @@ export const scenes: Scene[] = [
       await navigate(`/dashboards/${dashboardId}`);
       await page.getByRole('button', { name: 'Lamp 1, Toggle' }).hover();
       await page.mouse.wheel(0, 15_000);
-      await page.getByRole('button', { name: 'Move Lamp 255' }).hover();
-      await page.mouse.down();
-      await page.mouse.move(370, 500, { steps: 12 });
-      await capture('editor-full-drag');
+      await dragCard(page, 'Lamp 255', 500);
       await page.mouse.up();
       await page.getByRole('button', { name: 'Undo last change', disabled: false }).waitFor();
       await capture('editor-full');
@@ -127,6 +126,31 @@ export const scenes: Scene[] = [
       await navigate('/dashboards');
       await page.getByText('For administrators').waitFor();
       await capture('editor-member');
+    },
+  },
+  {
+    name: 'editor-import-loading',
+    async run({ page, hub, navigate, capture }) {
+      hub.core.commands.suspend('lovelace/dashboards/list');
+      await navigate('/dashboards/import');
+      await waitForSkeleton(page);
+      await capture('editor-import-loading');
+    },
+  },
+  {
+    name: 'editor-import-states',
+    async run(context) {
+      const { page, hub, navigate, capture } = context;
+      await navigate('/dashboards/import');
+      await page.getByText('Dashboards on your hub').waitFor();
+      await capture('editor-import-sources');
+      hub.core.commands.remove('lovelace/config');
+      await pressButton(page, /^Overview/);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+      await capture('editor-import-error');
+      await pressButton(page, 'Close');
+      await revokeSession(context);
+      await capture('editor-import-signed-out');
     },
   },
 ];

@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { waitForSkeleton } from '../steps';
 
 /** Screenshot names and their entities, by scene. */
 const ENTITY_SCENES = {
@@ -103,6 +104,10 @@ export const scenes: Scene[] = [
       await openEntity(context, 'sensor.long');
       await page.getByRole('button', { name: 'Details' }).click();
       await capture('entity-long-content');
+      await capture('entity-details', page.getByText('Entity ID'));
+
+      await openEntity(context, 'weather.home');
+      await capture('entity-forecast', page.getByLabel(/chance of precipitation/).nth(1));
 
       await navigate('/entity/light.removed');
       await page.getByText('No longer on your hub').waitFor();
@@ -123,6 +128,23 @@ export const scenes: Scene[] = [
       context.hub.revokeTokens();
       await context.page.getByRole('button', { name: 'Sign in' }).waitFor();
       await context.capture('entity-signed-out');
+    },
+  },
+  {
+    name: 'entity-loading',
+    async run({ page, hub, navigate, capture }) {
+      hub.faults.beginStartup();
+      await page.getByText('Your hub is starting').waitFor();
+      await navigate('/entity/light.porch_lantern');
+      await waitForSkeleton(page);
+      await capture('entity-loading');
+      hub.faults.finishStartup();
+      await page.getByText('No longer on your hub').waitFor();
+
+      hub.core.commands.suspend('weather/subscribe_forecast');
+      await navigate('/entity/weather.home');
+      await page.getByText(/^In the last 24 hours/).waitFor();
+      await capture('entity-forecast-loading', page.getByRole('progressbar'));
     },
   },
 ];

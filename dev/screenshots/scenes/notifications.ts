@@ -1,5 +1,6 @@
 import { SAMPLE_ALERTS } from '../../panel/sample-alerts';
 import type { Scene, SceneContext } from '../scene';
+import { pressButton, submitLogin } from '../steps';
 
 async function openInboxWithAlertsOn({ page, navigate }: SceneContext): Promise<void> {
   await navigate('/alerts');
@@ -73,20 +74,17 @@ export const scenes: Scene[] = [
     name: 'notifications-step',
     user: 'nobody',
     async run({ page, capture }) {
-      const pressButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
-      await pressButton('Add server');
-      await pressButton(/^Home, http/);
-      await page.getByLabel('Username').fill('admin');
-      await page.getByLabel('Password').fill('admin');
-      for (const name of ['Log in', 'Register', 'Continue']) await pressButton(name);
+      await pressButton(page, 'Add server');
+      await pressButton(page, /^Home, http/);
+      await submitLogin(page);
+      for (const name of ['Register', 'Continue']) await pressButton(page, name);
       await page.getByRole('radio', { name: /^Yes/ }).waitFor();
       await capture('notifications-step');
 
       await page.evaluate(() => window.preview.platform.permissions.deniesPrompts.set(true));
       await page.getByRole('radio', { name: /^Yes/ }).click();
-      await pressButton('Turn on alerts');
-      await page.getByText("Notifications aren't allowed").waitFor();
-      await capture('notifications-step-denied');
+      await pressButton(page, 'Turn on alerts');
+      await capture('notifications-step-denied', page.getByText("Notifications aren't allowed"));
     },
   },
   {
@@ -102,7 +100,7 @@ export const scenes: Scene[] = [
       await page.evaluate(() => window.preview.platform.permissions.setGranted('notifications', true));
       await page.getByRole('switch', { name: /^Alerts/ }).click();
       await page.getByText('Listening for alerts').waitFor();
-      await capture('notifications-settings-battery');
+      await capture('notifications-settings-battery', page.getByText('Battery use'));
 
       await page.evaluate(() => window.preview.platform.permissions.deniesPrompts.set(false));
       await page.getByRole('button', { name: 'Allow' }).click();
@@ -117,12 +115,10 @@ export const scenes: Scene[] = [
       await capture('notifications-settings-healthy');
 
       hub.setState('automation.home_companion_alert_queue', 'off');
-      await page.getByText('The automation is turned off').scrollIntoViewIfNeeded();
-      await capture('notifications-settings-automation-off');
+      await capture('notifications-settings-automation-off', page.getByText('The automation is turned off'));
 
       hub.revokeTokens();
-      await page.getByText('Your session has ended').last().scrollIntoViewIfNeeded();
-      await capture('notifications-settings-signed-out');
+      await capture('notifications-settings-signed-out', page.getByText('Your session has ended').last());
     },
   },
 ];

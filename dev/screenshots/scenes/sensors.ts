@@ -1,4 +1,5 @@
 import type { Scene, SceneContext } from '../scene';
+import { addSecondServer } from '../steps';
 
 async function openSensors({ page, navigate }: SceneContext): Promise<void> {
   await navigate('/sensors');
@@ -23,12 +24,10 @@ export const scenes: Scene[] = [
       await page.getByText('Home · ±12 m').waitFor();
       await capture('sensors-background');
 
-      await page.getByText(/^A change is sent/).scrollIntoViewIfNeeded();
-      await capture('sensors-list-end');
+      await capture('sensors-list-end', page.getByText(/^A change is sent/));
 
       await hub.stop();
-      await page.getByText('Your hub is offline').scrollIntoViewIfNeeded();
-      await capture('sensors-offline');
+      await capture('sensors-offline', page.getByText('Your hub is offline'));
     },
   },
   {
@@ -42,9 +41,7 @@ export const scenes: Scene[] = [
       await capture('sensors-location-denied');
 
       await page.getByRole('switch', { name: /^Steps/ }).click();
-      await page.getByText(/^A change is sent/).scrollIntoViewIfNeeded();
-      await page.getByText(/^To share your steps/).waitFor();
-      await capture('sensors-steps-denied');
+      await capture('sensors-steps-denied', page.getByText(/^To share your steps/));
     },
   },
   {
@@ -60,6 +57,15 @@ export const scenes: Scene[] = [
       hub.revokeTokens();
       await page.getByText('Sharing is paused').waitFor();
       await capture('sensors-signed-out');
+    },
+  },
+  {
+    name: 'sensors-servers',
+    async run(context) {
+      await context.navigate('/servers/add');
+      await addSecondServer(context);
+      await openSensors(context);
+      await context.capture('sensors-several-servers');
     },
   },
 ];

@@ -1,16 +1,6 @@
 import type { Page } from 'playwright-core';
-import { FakeHub } from '../../fake-hub';
 import type { Scene } from '../scene';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function submitLogin(page: Page): Promise<void> {
-  await page.getByLabel('Username').fill('admin');
-  await page.getByLabel('Password').fill('admin');
-  await pressButton(page, 'Log in');
-}
+import { addSecondServer, pressButton, submitLogin } from '../steps';
 
 function getServerId(page: Page): Promise<string | undefined> {
   return page.evaluate(() => window.preview.runtime.connections.selected.get()?.serverId);
@@ -86,8 +76,7 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Save');
       await capture('servers-settings-invalid');
       hub.faults.deleteRegistrations();
-      await page.getByRole('button', { name: 'Register again' }).last().scrollIntoViewIfNeeded();
-      await capture('servers-registration-deleted');
+      await capture('servers-registration-deleted', page.getByRole('button', { name: 'Register again' }).last());
       await hub.stop();
       await page.getByText('Offline', { exact: true }).last().waitFor();
       await pressButton(page, 'Delete server');
@@ -99,39 +88,29 @@ export const scenes: Scene[] = [
   },
   {
     name: 'servers-list',
-    async run({ page, navigate, capture }) {
-      const secondHub = await FakeHub.start();
-      secondHub.core.home.name = "Grandmother's cottage by the lake in Windermere";
-      try {
-        await navigate('/servers/add');
-        await page.getByLabel('Hub address').fill('home.example.com');
-        await pressButton(page, 'Connect');
-        await submitLogin(page);
-        await page.getByRole('heading', { name: 'Already added' }).waitFor();
-        await capture('servers-duplicate');
+    async run(context) {
+      const { page, navigate, capture } = context;
+      await navigate('/servers/add');
+      await page.getByLabel('Hub address').fill('home.example.com');
+      await pressButton(page, 'Connect');
+      await submitLogin(page);
+      await page.getByRole('heading', { name: 'Already added' }).waitFor();
+      await capture('servers-duplicate');
 
-        await pressButton(page, 'Back');
-        await page.getByLabel('Hub address').fill(secondHub.url);
-        await pressButton(page, 'Connect');
-        await submitLogin(page);
-        for (const name of ['Register', 'Continue', 'Not now']) await pressButton(page, name);
-        await page.getByRole('tab', { name: 'Home' }).waitFor();
-        await navigate(`/servers/${await getServerId(page)}`);
-        await pressButton(page, 'Sign out');
-        await pressButton(page, 'Sign out');
-        await page.getByRole('button', { name: 'Sign in again' }).waitFor();
-        await capture('servers-signed-out');
-        secondHub.faults.deleteRegistrations();
-        await page.reload();
-        await pressButton(page, 'Sign in again');
-        await page.getByText('Only continue on your home network').waitFor();
-        await capture('servers-unverified');
-        await navigate('/servers');
-        await page.getByRole('heading', { name: 'Servers' }).waitFor();
-        await capture('servers-list');
-      } finally {
-        await secondHub.stop();
-      }
+      await pressButton(page, 'Back');
+      const secondHub = await addSecondServer(context);
+      await navigate(`/servers/${await getServerId(page)}`);
+      await pressButton(page, 'Sign out');
+      await pressButton(page, 'Sign out');
+      await capture('servers-signed-out', page.getByRole('button', { name: 'Sign in again' }));
+      secondHub.faults.deleteRegistrations();
+      await page.reload();
+      await pressButton(page, 'Sign in again');
+      await page.getByText('Only continue on your home network').waitFor();
+      await capture('servers-unverified');
+      await navigate('/servers');
+      await page.getByRole('heading', { name: 'Servers' }).waitFor();
+      await capture('servers-list');
     },
   },
 ];

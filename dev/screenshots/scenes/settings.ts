@@ -8,8 +8,7 @@ export const scenes: Scene[] = [
       await page.getByRole('heading', { name: 'Settings' }).waitFor();
       await capture('settings');
       await page.getByRole('switch', { name: /^App lock/ }).click();
-      await page.getByText('not the official').scrollIntoViewIfNeeded();
-      await capture('settings-end');
+      await capture('settings-end', page.getByText('not the official'));
       await navigate('/privacy');
       await page.getByText('The app collects nothing').waitFor();
       await capture('settings-privacy');
@@ -39,8 +38,7 @@ export const scenes: Scene[] = [
       await capture('settings-backup');
       await page.evaluate(() => window.preview.platform.settings.pickedText.set('{"format": "home-companion-backup",'));
       await importButton.click();
-      await page.getByText('Nothing was imported').waitFor();
-      await capture('settings-backup-refused');
+      await capture('settings-backup-refused', page.getByText('Nothing was imported'));
       await page.evaluate(() => {
         const { runtime, platform } = window.preview;
         const serverId = runtime.connections.selected.get()?.serverId ?? '';
@@ -58,8 +56,7 @@ export const scenes: Scene[] = [
     isTv: true,
     async run({ page, navigate, capture }) {
       await navigate('/settings');
-      await page.getByText('This TV').scrollIntoViewIfNeeded();
-      await capture('settings-tv');
+      await capture('settings-tv', page.getByText('This TV'));
     },
   },
 ];

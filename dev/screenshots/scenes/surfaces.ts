@@ -3,6 +3,7 @@ import { createFakePlatform } from '../../fake-platform';
 import { createNodeTransport } from '../../fake-platform/node-transport';
 import { addServerWithLogin } from '../../preview/login-flow';
 import type { Scene } from '../scene';
+import { revokeSession } from '../steps';
 
 async function registerTv(hubUrl: string): Promise<void> {
   const deviceInfo = { isTv: true, name: 'Living room TV', model: 'BRAVIA 8' };
@@ -41,8 +42,7 @@ export const scenes: Scene[] = [
         window.preview.platform.watch.reportSensors({ watch_battery_level: 64 }, ['watch_heart_rate']),
       );
       await page.getByText('64 % · sent just now').waitFor();
-      await page.getByText(/^Each TV connects/).scrollIntoViewIfNeeded();
-      await capture('surfaces-watch-sensors');
+      await capture('surfaces-watch-sensors', page.getByText(/^Each TV connects/));
     },
   },
   {
@@ -60,9 +60,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'surfaces-signed-out',
-    async run({ page, hub, navigate, capture }) {
-      hub.revokeTokens();
-      await page.waitForFunction(() => window.preview.runtime.serverRecords.get()[0]?.authState === 'authFailed');
+    async run(context) {
+      const { page, navigate, capture } = context;
+      await revokeSession(context);
       await navigate('/surfaces');
       await page.getByText('Sign in to see your TVs.').waitFor();
       await capture('surfaces-signed-out');

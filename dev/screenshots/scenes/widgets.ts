@@ -3,6 +3,7 @@ import type { Binding } from '../../../src/actions/binding';
 import { createServiceCall } from '../../../src/entities';
 import { createFakeTag, type FakeTag } from '../../fake-platform/nfc';
 import type { Scene } from '../scene';
+import { pressButton, revokeSession, waitForSkeleton } from '../steps';
 
 const LIGHT = 'light.living_room_floor_lamp';
 const TAG_ID = '7f1c2a9e-5b3d-4e8f-9a60-0c1d2e3f4a5b';
@@ -37,10 +38,6 @@ async function addBindings(page: Page, seeds: BindingSeed[]): Promise<void> {
     const serverId = runtime.connections.selected.get()?.serverId ?? '';
     bindings.forEach((binding, position) => runtime.bindings.put({ serverId, call: null, position, ...binding }));
   }, seeds);
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
 }
 
 async function chooseDevice(page: Page, name: string): Promise<void> {
@@ -158,6 +155,33 @@ export const scenes: Scene[] = [
       await navigate('/tag/00000000-0000-4000-8000-000000000000');
       await page.getByText('Tag not set up').waitFor();
       await capture('widgets-tags-unknown');
+    },
+  },
+  {
+    name: 'widgets-loading',
+    async run({ page, hub, navigate, capture }) {
+      await addBindings(page, BINDINGS);
+      hub.core.commands.suspend('get_services');
+      await navigate('/widgets/lamp');
+      await waitForSkeleton(page);
+      await capture('widgets-form-loading');
+    },
+  },
+  {
+    name: 'widgets-states',
+    async run(context) {
+      const { page, hub, navigate, capture } = context;
+      await addBindings(page, BINDINGS);
+      hub.core.commands.remove('get_services');
+      await navigate('/widgets/lamp');
+      await capture('widgets-form-error', page.getByText("Couldn't load the actions"));
+      await revokeSession(context);
+      await navigate('/widgets');
+      await page.getByRole('heading', { name: 'Widgets & tiles' }).waitFor();
+      await capture('widgets-signed-out');
+      await navigate('/tags');
+      await page.getByText('Porch').waitFor();
+      await capture('widgets-tags-signed-out');
     },
   },
 ];
