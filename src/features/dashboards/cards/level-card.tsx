@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -22,14 +22,14 @@ interface LevelFillProps {
   color: string;
 }
 
-function LevelFill({ level, dragLevel, color }: LevelFillProps): ReactNode {
+const LevelFill = memo(function LevelFill({ level, dragLevel, color }: LevelFillProps): ReactNode {
   const scale = useAnimatedStyle(() => {
     const draggedLevel = dragLevel.get();
     const duration = draggedLevel === null ? DURATION_MS.change : 0;
     return { transform: [{ scaleX: withTiming((draggedLevel ?? level) / 100, { duration }) }] };
   });
   return <Animated.View style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: color }, scale]} />;
-}
+});
 
 function getActiveTone(entity: EntityState): Tone {
   return getStateTone(entity, entity.domain === 'cover' || entity.domain === 'valve' ? 'open' : 'on');
@@ -42,7 +42,11 @@ export function LevelCard(props: CardProps): ReactNode {
   const { locale } = useHome();
   // An active entity that reports no level is drawn full.
   const level = presentation.level ?? (presentation.tone === 'neutral' ? 0 : 100);
-  const { gesture, dragLevel, previewLevel, onLayout, filterPress, setLevel } = useLevelDrag(entity.entityId, level, !isDisabled);
+  const { gesture, dragLevel, previewLevel, onLayout, filterPress, setLevel } = useLevelDrag(
+    entity.entityId,
+    level,
+    !isDisabled,
+  );
   const isDragging = previewLevel !== null;
   const card = isDragging ? { ...props, colors: getCardColors(palette, getActiveTone(entity), false) } : props;
 
