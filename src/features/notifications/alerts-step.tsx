@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../runtime/context';
 import { useServer } from '../../runtime/hooks';
-import { Button, Illustration, ListRow, Notice, Section, SPACING, Text, useOverlays } from '../../ui';
+import { Button, Illustration, ListRow, Notice, Section, SPACING, Text, useOverlays, useTheme } from '../../ui';
 import { ServerScope } from '../controls';
 import { useAlertController, useAlertSettings } from './hooks';
 import { NotificationPermissionHint } from './permission-hint';
@@ -16,6 +16,7 @@ export interface AlertsStepProps {
 
 function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNode {
   const { notifications, log } = useRuntime();
+  const { isTv } = useTheme();
   const controller = useAlertController();
   const settings = useAlertSettings();
   const isAdmin = useServer()?.userIsAdmin;
@@ -40,11 +41,13 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
   return (
     <>
       <View style={styles.introduction}>
-        <Illustration
-          icon="bell-ring"
-          satelliteIcons={['doorbell', 'smoke-detector', 'garage', 'water-alert']}
-          size={140}
-        />
+        {!isTv && (
+          <Illustration
+            icon="bell-ring"
+            satelliteIcons={['doorbell', 'smoke-detector', 'garage', 'water-alert']}
+            size={140}
+          />
+        )}
         <Text isSecondary isCentered>
           Alerts come straight from your hub, with no other service in between. Android will ask to allow notifications
           and to let the app run in the background.
@@ -79,7 +82,7 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
       {failure && (
         <Notice kind="warning" icon="tray-alert" title="Alerts are on, but missed ones aren't kept" message={failure} />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isTv && styles.tvButtons]}>
         <Button
           isLarge
           label={failure ? 'Try again' : 'Turn on alerts'}
@@ -104,5 +107,6 @@ export function AlertsStep({ serverId, onDone }: AlertsStepProps): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.margin },
+  tvButtons: { flexDirection: 'row', justifyContent: 'center' },
   buttons: { marginTop: 'auto', gap: SPACING.gap },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
-import { IconButton, ListRow, RowSpinner, Section, SectionTitle, SPACING } from '../../ui';
+import { FocusGroup, IconButton, ListRow, RowSpinner, Section, SectionTitle, SPACING } from '../../ui';
 import { PermissionHint } from '../permissions';
 import type { DiscoveredHub } from './discovered-hubs';
 import { findServerByUrl } from './sign-in';
@@ -35,19 +35,21 @@ export function DiscoverySection({ busyKey, onSelect }: DiscoverySectionProps): 
   }
   return (
     <Section title={TITLE}>
-      {hubs.map((hub) => (
-        <ListRow
-          key={hub.key}
-          icon="home"
-          tone="primary"
-          title={hub.name}
-          subtitle={findServerByUrl(servers, hub.origins) ? `${hub.origins[0]} · Already added` : hub.origins[0]}
-          hasChevron={busyKey !== hub.key}
-          isDisabled={busyKey !== null}
-          trailing={busyKey === hub.key && <RowSpinner label="Connecting" />}
-          onPress={() => onSelect(hub)}
-        />
-      ))}
+      <FocusGroup priority="preferred">
+        {hubs.map((hub) => (
+          <ListRow
+            key={hub.key}
+            icon="home"
+            tone="primary"
+            title={hub.name}
+            subtitle={findServerByUrl(servers, hub.origins) ? `${hub.origins[0]} · Already added` : hub.origins[0]}
+            hasChevron={busyKey !== hub.key}
+            isDisabled={busyKey !== null}
+            trailing={busyKey === hub.key && <RowSpinner label="Connecting" />}
+            onPress={() => onSelect(hub)}
+          />
+        ))}
+      </FocusGroup>
       {hubs.length === 0 && phase === 'searching' && (
         <ListRow
           icon="radar"
