@@ -44,7 +44,9 @@ export function DashboardScreen(): ReactNode {
   };
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
-<View style={[styles.fill, safeArea]}><DashboardPane onOpen={hasTwoPanes ? setDetailEntityId : openEntityRoute} /></View>
+      <View style={[styles.fill, safeArea]}>
+        <DashboardPane onOpen={hasTwoPanes ? setDetailEntityId : openEntityRoute} />
+      </View>
       {isDetailOpen && <DetailPane entityId={detailEntityId} onClose={closeDetail} />}
     </View>
   );

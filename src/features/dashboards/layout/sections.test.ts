@@ -47,9 +47,12 @@ test('hidden, configuration and diagnostic entities are left out', () => {
   expect(getEntityIds(sections)).toEqual(['light.visible']);
 });
 
-test.each(['automation', 'zone', 'sun', 'person', 'device_tracker', 'update', 'tts'])('%s is not a device', (domain) => {
-  expect(generate({ [`${domain}.example`]: {} })).toEqual([]);
-});
+test.each(['automation', 'zone', 'sun', 'person', 'device_tracker', 'update', 'tts'])(
+  '%s is not a device',
+  (domain) => {
+    expect(generate({ [`${domain}.example`]: {} })).toEqual([]);
+  },
+);
 
 test('controls come before media, sensors and cameras', () => {
   const sections = generate({ 'camera.a': {}, 'sensor.a': {}, 'media_player.a': {}, 'lock.a': {}, 'light.a': {} });

@@ -3,7 +3,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRuntime } from '../../../runtime/context';
 import { useConnection, useServer } from '../../../runtime/hooks';
-import { Icon, IconButton, type MenuItem, MIN_TARGET_SIZE, RADIUS, SPACING, Text, Touchable, useOverlays } from '../../../ui';
+import {
+  Icon,
+  IconButton,
+  type MenuItem,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+  Text,
+  Touchable,
+  useOverlays,
+} from '../../../ui';
 import { useCreateDashboard } from '../editor/use-create-dashboard';
 import type { Dashboard } from '../service';
 import { StatusPill } from './status-pill';
@@ -23,7 +33,8 @@ function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
   const { dashboards, preferences, serverRecords, servers } = useRuntime();
   const { serverId } = useConnection();
   const { runReportingErrors } = useOverlays();
-  const selectDashboard = (selectedDashboardId: string | null): void => void runReportingErrors(() => preferences.update({ selectedDashboardId }));
+  const selectDashboard = (selectedDashboardId: string | null): void =>
+    void runReportingErrors(() => preferences.update({ selectedDashboardId }));
 
   return () => [
     {
@@ -79,27 +90,34 @@ export function DashboardBar({ dashboard, menuItems }: DashboardBarProps): React
   const title = dashboard?.title ?? GENERATED_TITLE;
 
   return (
-    <><View style={styles.bar}>
-      <View style={styles.titleSlot}>
-        <Touchable
-          aria-label={`${title}, switch dashboard`}
-          onPress={() => showMenu(server?.name ?? 'Dashboards', createSwitcherItems())}
-          style={styles.titleButton}
-        >
-          <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
-            {title}
-          </Text>
-          <Icon name="chevron-down" />
-        </Touchable>
+    <>
+      <View style={styles.bar}>
+        <View style={styles.titleSlot}>
+          <Touchable
+            aria-label={`${title}, switch dashboard`}
+            onPress={() => showMenu(server?.name ?? 'Dashboards', createSwitcherItems())}
+            style={styles.titleButton}
+          >
+            <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+              {title}
+            </Text>
+            <Icon name="chevron-down" />
+          </Touchable>
+        </View>
+        {isPillInline && <StatusPill />}
+        <IconButton icon="magnify" label="Search" onPress={() => router.push('/search')} />
+        <IconButton
+          icon="dots-vertical"
+          label="More options"
+          onPress={() => showMenu(title, [...menuItems, ...adminItems])}
+        />
       </View>
-      {isPillInline && <StatusPill />}
-      <IconButton icon="magnify" label="Search" onPress={() => router.push('/search')} />
-      <IconButton
-        icon="dots-vertical"
-        label="More options"
-        onPress={() => showMenu(title, [...menuItems, ...adminItems])}
-      />
-    </View>{!isPillInline && <View style={styles.pillRow}><StatusPill /></View>}</>
+      {!isPillInline && (
+        <View style={styles.pillRow}>
+          <StatusPill />
+        </View>
+      )}
+    </>
   );
 }
 
