@@ -1,14 +1,13 @@
 import { hasErrorCode } from '../../common/app-error';
 import { isObject } from '../../common/parse';
 import { Timer } from '../../common/timer';
+import { getBackoffDelayMs } from '../../connection/backoff';
 import type { ServerConnection } from '../../connection/server-connection';
 import { createQueueStreamCommand, parseQueueStreamEvent, type QueueEntry } from '../../hub/alert-queue';
 import { createChannelCommand, createConfirmCommand } from '../../hub/push';
 import type { HubSocket, Subscription } from '../../hub/socket';
 import type { Core } from '../../runtime/core';
 import type { PushChannel, PushListener, PushMessage, PushOptions } from './push-channel';
-
-const RETRY_DELAY_MS = 30_000;
 
 function getConfirmId(payload: unknown): string | null {
   return isObject(payload) && typeof payload.hass_confirm_id === 'string' ? payload.hass_confirm_id : null;
@@ -26,6 +25,7 @@ class PushSession {
   private stream: Subscription | null = null;
   private isSubscribing = false;
   private isStopped = false;
+  private failureCount = 0;
   private readonly retryTimer: Timer;
 
   constructor(
@@ -111,6 +111,7 @@ class PushSession {
   private deliver(messages: PushMessage[]): boolean {
     try {
       this.listener.onMessages(messages);
+      this.failureCount = 0;
       return true;
     } catch (error) {
       this.handleFailure(error);
@@ -122,7 +123,9 @@ class PushSession {
     if (this.isStopped || !this.socket.isOpen) return;
     this.core.log.addError('The push channel', error);
     this.listener.onStatus({ state: 'failed', error });
-    if (!this.retryTimer.isPending) this.retryTimer.start(RETRY_DELAY_MS, () => void this.start());
+    if (this.retryTimer.isPending) return;
+    this.failureCount += 1;
+    this.retryTimer.start(getBackoffDelayMs(this.failureCount), () => void this.start());
   }
 }
 
