@@ -73,7 +73,7 @@ export class FakeScheduler implements Scheduler {
   private startTimeout(task: Task): void {
     if (this.mode === 'manual') return;
     clearTimeout(task.timeout);
-    task.timeout = setTimeout(() => this.runTask(task), task.dueTimeMs - this.getTimeMs());
+    task.timeout = setTimeout(() => this.runTask(task), Math.max(0, task.dueTimeMs - this.getTimeMs()));
   }
 
   private removeTask(task: Task): void {

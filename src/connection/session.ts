@@ -93,19 +93,19 @@ export class Session {
     this.syncCleanups.run();
     this.updateProgress({ hasAllStates: false, hasLiveRegistry: false });
 
+    const onLoad = (): void => this.updateProgress({ hasLiveRegistry: true });
     const onSnapshot = (): void => {
+      const hasAllStates = filter === 'all' && isHubRunning;
+      // Requested only now, since the hub would put the registries into the snapshot's frame and delay the states.
+      if (hasAllStates) this.syncCleanups.add(startRegistrySync(context, socket, { home, onLoad }));
       // A pong waits behind the snapshot, and then behind the registries, which can take as long again.
       const snapshotDurationMs = context.platform.scheduler.getTimeMs() - startTimeMs;
       if (!this.progress.get().isReady) this.cleanups.add(startHeartbeat(context, socket, snapshotDurationMs));
       this.snapshotTimer.cancel();
-      this.updateProgress({ isReady: true, hasAllStates: filter === 'all' && isHubRunning });
+      this.updateProgress({ isReady: true, hasAllStates });
     };
     const stopEntitySync = startEntitySync(socket, entities, { filter, isHubRunning, onSnapshot });
     this.syncCleanups.add(stopEntitySync);
-
-    if (filter !== 'all' || !isHubRunning) return;
-    const onLoad = (): void => this.updateProgress({ hasLiveRegistry: true });
-    this.syncCleanups.add(startRegistrySync(context, socket, { home, onLoad }));
   }
 
   private pollUntilRunning(timer: Timer): void {

@@ -1,24 +1,19 @@
 import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  ThemeProvider as PaperThemeProvider,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { createTheme, type Theme, ThemeContext, type ThemeOptions } from './theme';
-import { FONTS } from './tokens';
+import { addAlpha, FONTS } from './tokens';
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
+/** Paper's Babel plugin resolves `DefaultTheme` but not the `MD3…Theme` names, which would bundle the whole library. */
 function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.card,
@@ -27,6 +22,8 @@ function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
       surfaceVariant: colors.raised,
       onSurfaceVariant: colors.secondaryText,
       outline: colors.secondaryText,
+      onSurfaceDisabled: addAlpha(colors.text, 0.38),
+      surfaceDisabled: addAlpha(colors.text, 0.12),
       error: colors.tones.alert.text,
       inverseSurface: colors.text,
       inverseOnSurface: colors.page,
