@@ -98,9 +98,14 @@ export function TimelineChart({ entity, history, period }: TimelineChartProps): 
         </ScrubArea>
       </View>
       {totals.slice(0, MAX_LEGEND_ROW_COUNT).map(({ state, durationMs }) => (
-        <View key={state} accessible aria-label={describeDuration(state, durationMs)} style={styles.row}>
+        <View
+          key={state}
+          accessible
+          aria-label={describeDuration(state, durationMs)}
+          style={[styles.row, styles.legendRow]}
+        >
           <View style={[styles.swatch, border, { backgroundColor: stateColors.get(state) }]} />
-          <Text numberOfLines={2} style={styles.stateLabel}>
+          <Text numberOfLines={2} style={[styles.stateLabel, theme.hasLargeFont && styles.wideStateLabel]}>
             {formatState(entity, state, home)}
           </Text>
           <Text variant="label">{formatDuration(durationMs / 1000)}</Text>
@@ -121,6 +126,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   track: { borderRadius: 12, borderWidth: 1, overflow: 'hidden' },
   swatch: { width: 16, height: 16, borderRadius: 5, borderWidth: 1 },
+  legendRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   stateLabel: { flex: 1 },
+  // Moves the figures to a line of their own.
+  wideStateLabel: { minWidth: '85%' },
   share: { minWidth: 40, textAlign: 'right' },
 });
