@@ -58,10 +58,12 @@ export const scenes: Scene[] = [
     name: 'dashboard-drag',
     async run({ page, capture }) {
       const card = getButton(page, /^Living room Floor lamp/);
+      // The page is busy after its start, and a pause between the press and the first move would be a long press.
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
       const bounds = await card.boundingBox();
       if (!bounds) throw new Error('The card of light.living_room_floor_lamp has no bounds.');
       await page.mouse.move(bounds.x + 10, bounds.y + 50);
-      await page.mouse.down();
+      await Promise.all([page.mouse.down(), page.mouse.move(bounds.x + 25, bounds.y + 50)]);
       await page.mouse.move(bounds.x + 120, bounds.y + 50, { steps: 20 });
       await page.mouse.up();
       await getButton(page, /^Living room Floor lamp, On · [456]\d %/).waitFor();
