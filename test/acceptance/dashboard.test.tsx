@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { LIGHT_PALETTE } from '../../src/ui/tokens';
-import { scrollToCard } from '../support/dashboard';
+import { scrollToCard, tapCard } from '../support/dashboard';
 import { renderApp } from '../support/render-app';
 import { type HubRole, startTestHub } from '../support/test-hub';
 import { startPhone } from '../support/test-phone';
@@ -24,7 +24,7 @@ describe.each(['admin', 'member'] as const)('as %s', (role) => {
   test('Acceptance 2: a tap on the card of a light turns it on', async () => {
     const { hub, lightName } = await openDashboard(role);
 
-    await userEvent.press(await scrollToCard(`${lightName}, Off`));
+    await tapCard(await scrollToCard(`${lightName}, Off`));
 
     expect(screen.getByRole('button', { name: new RegExp(`^${lightName}, On`) })).toBeOnTheScreen();
     await waitUntil(async () => expect((await hub.getState(hub.entityIds.light)).state).toBe('on'));

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_NETWORKS } from '../../dev/fake-platform/core';
 import { parseRegistrationConfig } from '../../src/hub/registration-config';
+import { scrollToCard, tapCard } from '../support/dashboard';
 import { advertiseHub, fillField, finishRegistration, pressButton, submitLogin } from '../support/onboarding';
 import { renderApp } from '../support/render-app';
 import { startTestHub, type TestHub } from '../support/test-hub';
@@ -157,7 +158,7 @@ test('Acceptance 4: on mobile data the banner reads Remote and controls keep wor
   phone.platform.network.set(FAKE_NETWORKS.mobileData);
 
   await screen.findByRole('button', { name: 'Remote' });
-  await pressButton(`${await getLightName(hub)}, Off`);
+  await tapCard(await scrollToCard(`${await getLightName(hub)}, Off`));
   await waitUntil(async () => expect((await hub.getState(hub.entityIds.light)).state).toBe('on'));
   expect(await hub.getFailedLoginCount()).toBe(0);
 });

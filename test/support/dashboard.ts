@@ -24,3 +24,8 @@ export async function scrollToCard(name: string | RegExp): Promise<ReturnType<ty
     return screen.getByRole('button', { name });
   });
 }
+
+/** `userEvent.press` holds the press while the list renders, which on a busy machine makes it a long press. */
+export async function tapCard(card: ReturnType<typeof screen.getByRole>): Promise<void> {
+  await fireEvent.press(card);
+}

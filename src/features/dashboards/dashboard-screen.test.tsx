@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 import { Dimensions } from 'react-native';
 import { generateHome } from '../../../dev/fake-hub/home';
 import { addCleanup } from '../../../test/support/cleanup';
-import { scrollDashboard } from '../../../test/support/dashboard';
+import { scrollDashboard, tapCard } from '../../../test/support/dashboard';
 import { renderApp } from '../../../test/support/render-app';
 import { startFakeHub, startPhone, type TestPhone } from '../../../test/support/test-phone';
 import { waitUntil } from '../../../test/support/wait-until';
@@ -80,7 +80,7 @@ test('two hubs with equal entity ids are kept apart', async () => {
   await phone.addServer(secondHub);
   await renderApp(phone);
 
-  await userEvent.press(await findButton('Living room Floor lamp, Off'));
+  await tapCard(await findButton('Living room Floor lamp, Off'));
   await waitUntil(() => expect(secondHub.getState('light.living_room_floor_lamp')?.state).toBe('on'));
   expect(await findButton('Living room Ceiling, Off')).toBeOnTheScreen();
   await userEvent.press(await findButton('Home, switch dashboard'));

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { enableAlerts, findInTray, LEAK_ALERT } from '../../../test/support/alerts';
 import { renderApp } from '../../../test/support/render-app';
 import { startFakeHub, startPhone } from '../../../test/support/test-phone';
@@ -11,7 +11,7 @@ async function startTv() {
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the first favourite requests the focus', async () => {

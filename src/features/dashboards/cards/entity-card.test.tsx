@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 import { renderApp } from '../../../../test/support/render-app';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { tapCard } from '../../../../test/support/dashboard';
 import { startFakeHub, startPhone } from '../../../../test/support/test-phone';
 import { waitUntil } from '../../../../test/support/wait-until';
 import { getDomain } from '../../../entities';
@@ -63,7 +64,7 @@ test('the last-changed time advances every minute', async () => {
 test('a tap that the hub does not confirm within 10 s is reverted', async () => {
   const { hub, phone } = await openCards([LAMP_ID]);
   hub.faults.serviceCallMode = 'hang';
-  await userEvent.press(await findCard('Living room Floor lamp, Off'));
+  await tapCard(await findCard('Living room Floor lamp, Off'));
   await findCard('Living room Floor lamp, On');
   await waitUntil(() => expect(hub.commands.map(({ type }) => type)).toContain('call_service'));
 
@@ -76,7 +77,7 @@ test('a tap that the hub does not confirm within 10 s is reverted', async () => 
 test('a lock unlocks only after a confirmation', async () => {
   const { hub } = await openCards(['lock.front_door']);
 
-  await userEvent.press(await findCard('Front door, Locked'));
+  await tapCard(await findCard('Front door, Locked'));
   await screen.findByRole('heading', { name: 'Unlock Front door?' });
   expect(hub.serviceCalls).toEqual([]);
   await userEvent.press(screen.getByRole('button', { name: /^(Unlock|Confirm)/ }));
@@ -99,7 +100,7 @@ test('the press that ends a drag does not toggle the light', async () => {
   await dragCard(CEILING_ID, 'Living room Ceiling, On · 70 %', [20]);
   jest.spyOn(phone.platform.scheduler, 'getTimeMs').mockReturnValue(phone.platform.scheduler.getTimeMs());
 
-  await userEvent.press(await findCard('Living room Ceiling, On · 80 %'));
+  await tapCard(await findCard('Living room Ceiling, On · 80 %'));
 
   expect(screen.getByRole('button', { name: 'Living room Ceiling, On · 80 %' })).toBeOnTheScreen();
 });
@@ -134,7 +135,7 @@ test('the pause button of a media card pauses the player', async () => {
 test('a tap on a sensor card opens the details and calls no service', async () => {
   const { hub } = await openCards([LAMP_ID], { kind: 'sensor' });
 
-  await userEvent.press(await findCard('Living room Floor lamp, Off'));
+  await tapCard(await findCard('Living room Floor lamp, Off'));
 
   expect(await screen.findByRole('heading', { name: /Floor lamp/ })).toBeOnTheScreen();
   expect(hub.serviceCalls).toEqual([]);
@@ -175,9 +176,9 @@ test('an admin can point the card of a removed entity at another', async () => {
   const { hub } = await openCards([LAMP_ID]);
   hub.removeEntity(LAMP_ID);
 
-  await userEvent.press(await findCard('Living room floor lamp, No longer on your hub'));
+  await tapCard(await findCard('Living room floor lamp, No longer on your hub'));
   await userEvent.type(await screen.findByLabelText('Search devices'), 'spotlights');
-  await userEvent.press(await findCard(/^Kitchen Spotlights/));
+  await tapCard(await findCard(/^Kitchen Spotlights/));
 
   expect(await findCard('Kitchen Spotlights, On · 100 %')).toBeOnTheScreen();
 });
