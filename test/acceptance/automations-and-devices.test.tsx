@@ -107,7 +107,7 @@ describe('discovered devices', () => {
     await pressAction('Desk lamp', 'Set up');
     await screen.findByText('Enter the PIN shown on Desk lamp.');
     await userEvent.paste(screen.getByLabelText('PIN'), pin);
-    await pressButton('Continue');
+    await pressButton('Submit');
   }
 
   test('an admin sets up a discovered device', async () => {
@@ -221,7 +221,7 @@ describe('devices on the fake hub', () => {
   test('a form sends its defaults with their types and sections', async () => {
     const { hub } = await chooseBridgeOption('Enter its address');
 
-    await pressButton('Continue');
+    await pressButton('Submit');
 
     await screen.findByText('Hue Bridge is set up');
     const body = hub.requests.findLast(({ path }) => path.includes('/config_entries/flow/'))?.body ?? '';

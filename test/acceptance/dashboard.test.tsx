@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { LIGHT_PALETTE } from '../../src/ui/tokens';
 import { scrollToCard, tapCard } from '../support/dashboard';
 import { renderApp } from '../support/render-app';

@@ -79,10 +79,10 @@ export const scenes: Scene[] = [
       await capture('devices-setup-menu');
       await page.getByRole('button', { name: 'Enter its address' }).click();
       await page.getByLabel('Host').fill('192.168.1.4');
-      await page.getByRole('button', { name: 'Continue' }).click();
+      await page.getByRole('button', { name: 'Submit' }).click();
       await capture('devices-setup-form', page.getByText(/did not answer/));
       await page.getByLabel('Host').fill('192.168.1.40');
-      await page.getByRole('button', { name: 'Continue' }).click();
+      await page.getByRole('button', { name: 'Submit' }).click();
       await page.getByText('Hue Bridge is set up').waitFor();
       await capture('devices-setup-done');
     },

@@ -71,7 +71,7 @@ export function FlowForm({ step, fields, translate, isBusy, onSubmit }: FlowForm
       ))}
       <Button
         isLarge
-        label={translate(`config.step.${step.step_id}.submit`) ?? 'Continue'}
+        label={translate(`config.step.${step.step_id}.submit`) ?? 'Submit'}
         isBusy={isBusy}
         onPress={submitForm}
       />

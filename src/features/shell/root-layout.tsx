@@ -4,7 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { Fragment, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { AppError } from '../../common/app-error';
 import { getErrorMessage } from '../../common/error-messages';
+import type { Observable } from '../../platform/core';
 import { useRuntime } from '../../runtime/context';
 import { useObservable, useSelector } from '../../runtime/hooks';
 import { OverlayProvider, ThemeProvider, useOverlays, useTheme } from '../../ui';
@@ -14,17 +16,19 @@ import { AlertDialog, OverscanProvider } from '../tv';
 /** A failed request is not repeated: the hub can count it as a failed login, and screens offer Retry. */
 const QUERY_DEFAULTS = { queries: { retry: false, networkMode: 'always' } } as const;
 
-function useCacheErrorSnackbar(): void {
-  const cacheError = useObservable(useRuntime().cacheError);
+function useErrorSnackbar(errorSource: Observable<AppError | null>): void {
+  const error = useObservable(errorSource);
   const { showSnackbar } = useOverlays();
   useEffect(() => {
-    if (cacheError) showSnackbar(getErrorMessage(cacheError));
-  }, [cacheError, showSnackbar]);
+    if (error) showSnackbar(getErrorMessage(error));
+  }, [error, showSnackbar]);
 }
 
 function Navigator(): ReactNode {
   const { colors, isDark, isTv } = useTheme();
-  useCacheErrorSnackbar();
+  const { cacheError, records } = useRuntime();
+  useErrorSnackbar(cacheError);
+  useErrorSnackbar(records.error);
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -176,9 +176,9 @@ test('an admin can point the card of a removed entity at another', async () => {
   const { hub } = await openCards([LAMP_ID]);
   hub.removeEntity(LAMP_ID);
 
-  await tapCard(await findCard('Living room floor lamp, No longer on your hub'));
+  await userEvent.press(await findCard('Living room floor lamp, No longer on your hub'));
   await userEvent.type(await screen.findByLabelText('Search devices'), 'spotlights');
-  await tapCard(await findCard(/^Kitchen Spotlights/));
+  await userEvent.press(await findCard(/^Kitchen Spotlights/));
 
   expect(await findCard('Kitchen Spotlights, On · 100 %')).toBeOnTheScreen();
 });

@@ -1,7 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDomain } from '../../../entities';
-import { Button, ButtonRow, ListRow, Notice, RADIUS, Sheet, SPACING, Text, useTheme } from '../../../ui';
+import {
+  Button,
+  ButtonRow,
+  EQUAL_BUTTON_STYLE,
+  ListRow,
+  Notice,
+  RADIUS,
+  Sheet,
+  SPACING,
+  Text,
+  useTheme,
+} from '../../../ui';
 import { EntityCard } from '../cards/entity-card';
 import { getColumnSpan } from '../layout/rows';
 import { getCardKinds } from '../store/card-kinds';
@@ -71,13 +82,13 @@ export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode 
         </>
       )}
       <ButtonRow>
-        <Button isLarge variant="danger" label="Remove card" onPress={removeCard} style={styles.button} />
+        <Button isLarge variant="danger" label="Remove card" onPress={removeCard} style={EQUAL_BUTTON_STYLE} />
         <Button
           isLarge
           variant={isMissing ? 'filled' : 'tonal'}
           label="Change device"
           onPress={() => void actions.pickEntity(card)}
-          style={styles.button}
+          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </Sheet>
@@ -88,5 +99,4 @@ const styles = StyleSheet.create({
   preview: { alignItems: 'center', gap: SPACING.gap, padding: SPACING.margin, borderRadius: RADIUS.card },
   previewCard: { width: '100%', pointerEvents: 'none' },
   kinds: { marginHorizontal: -SPACING.margin },
-  button: { flexGrow: 1, flexBasis: 130 },
 });

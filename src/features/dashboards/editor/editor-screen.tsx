@@ -4,7 +4,17 @@ import { type ReactNode, useMemo, useRef, useState, useSyncExternalStore } from 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../runtime/context';
 import { useObservable } from '../../../runtime/hooks';
-import { Button, ButtonRow, EmptyState, IconButton, navigateBack, Screen, SPACING, useOverlays } from '../../../ui';
+import {
+  Button,
+  ButtonRow,
+  EQUAL_BUTTON_STYLE,
+  EmptyState,
+  IconButton,
+  navigateBack,
+  Screen,
+  SPACING,
+  useOverlays,
+} from '../../../ui';
 import { ServerScope } from '../../controls';
 import { countCards, type Dashboard } from '../store/records';
 import { AdminGate } from './admin-gate';
@@ -73,8 +83,14 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
       }
       footer={
         <ButtonRow>
-          <Button isLarge variant="tonal" label="Add section" onPress={() => void addSection()} style={styles.button} />
-          <Button isLarge label="Show on Home" onPress={() => void showOnHome()} style={styles.button} />
+          <Button
+            isLarge
+            variant="tonal"
+            label="Add section"
+            onPress={() => void addSection()}
+            style={EQUAL_BUTTON_STYLE}
+          />
+          <Button isLarge label="Show on Home" onPress={() => void showOnHome()} style={EQUAL_BUTTON_STYLE} />
         </ButtonRow>
       }
     >
@@ -146,5 +162,4 @@ const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
   emptyContent: { flexGrow: 1 },
   listContent: { paddingBottom: SPACING.margin },
-  button: { flexGrow: 1, flexBasis: 130 },
 });
