@@ -1,4 +1,3 @@
-/* global jest */
 require('react-native-gesture-handler/jestSetup');
 
 // Nothing is laid out under Jest, so FlashList is told that it has the size of a phone.
