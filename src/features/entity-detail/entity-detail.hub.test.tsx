@@ -132,7 +132,9 @@ test.each(CALL_CASES)('%s %s', async (entityId, _title, operate, expectedCall) =
 
   await operate();
 
-  await waitUntil(() => expect(events.at(-1)?.data).toMatchObject(expectedCall));
+  // The demo vacuum answers with a call of its own in another domain.
+  const findLastCall = () => events.findLast(({ data }) => entityId.startsWith(`${data.domain}.`))?.data;
+  await waitUntil(() => expect(findLastCall()).toMatchObject(expectedCall));
 });
 
 test('a to-do item is added and completed', async () => {
