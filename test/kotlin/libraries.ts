@@ -5,8 +5,15 @@ import { PROJECT_DIRECTORY, requireCommand, runCommandOrThrow } from '../real-hu
 const LIBRARY_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/kotlin-libraries');
 const COPY_GOAL = 'org.apache.maven.plugins:maven-dependency-plugin:3.11.0:copy';
 
-// Android includes org.json, so code that runs on the phone may use it.
-const ARTIFACTS = ['org.json:json:20260814', 'junit:junit:4.13.2', 'org.hamcrest:hamcrest:3.0'];
+const ARTIFACTS = [
+  // Android includes org.json, so code that runs on the phone may use it.
+  'org.json:json:20260814',
+  // The versions in react-native/gradle/libs.versions.toml.
+  'com.squareup.okhttp3:okhttp:4.9.2',
+  'com.squareup.okio:okio:2.9.0',
+  'junit:junit:4.13.2',
+  'org.hamcrest:hamcrest:3.0',
+];
 
 /** The JDK of a conda environment ignores the system's certificates, so Maven runs on the system's JDK. */
 function getMavenEnvironment(): NodeJS.ProcessEnv {
