@@ -1,5 +1,6 @@
-import { AndroidConfig, withAndroidManifest, XML, type ConfigPlugin } from 'expo/config-plugins';
-import path from 'node:path';
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+import { withXmlResource } from './xml-resource';
 
 const NETWORK_SECURITY_CONFIG = {
   'network-security-config': {
@@ -17,15 +18,10 @@ const NETWORK_SECURITY_CONFIG = {
  * cleartext to address ranges, so the TypeScript code requires https for remote URLs.
  */
 const withNetworkSecurity: ConfigPlugin = (config) =>
-  withAndroidManifest(config, async (mod) => {
-    const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(mod.modRequest.projectRoot);
-    await XML.writeXMLAsync({
-      path: path.join(resourceDirectory, 'xml/network_security_config.xml'),
-      xml: NETWORK_SECURITY_CONFIG,
-    });
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    application.$['android:networkSecurityConfig'] = '@xml/network_security_config';
-    return mod;
+  withXmlResource(config, {
+    resourceName: 'network_security_config',
+    xml: NETWORK_SECURITY_CONFIG,
+    applicationAttribute: 'android:networkSecurityConfig',
   });
 
 export default withNetworkSecurity;

@@ -4,6 +4,17 @@ import type { Unsubscribe } from '../../src/platform/core';
 import type { BroadcastSource, DeviceState, PeriodicTask, SensorPlatform } from '../../src/platform/sensors';
 import type { FakeCorePlatform } from './core';
 
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  batteryLevel: 82,
+  batteryState: 'discharging',
+  chargerType: 'none',
+  isPowerSaveOn: false,
+  doNotDisturb: 'off',
+  ringerMode: 'normal',
+  isScreenOn: true,
+  nextAlarmMs: null,
+};
+
 const FIELD_SOURCES: Record<keyof DeviceState, BroadcastSource> = {
   batteryLevel: 'battery',
   batteryState: 'battery',
@@ -35,16 +46,7 @@ export class FakePeriodicTask implements PeriodicTask {
 }
 
 export class FakeSensorPlatform implements SensorPlatform {
-  readonly deviceState = createObservableValue<DeviceState>({
-    batteryLevel: 82,
-    batteryState: 'discharging',
-    chargerType: 'none',
-    isPowerSaveOn: false,
-    doNotDisturb: 'off',
-    ringerMode: 'normal',
-    isScreenOn: true,
-    nextAlarmMs: null,
-  });
+  readonly deviceState = createObservableValue(DEFAULT_DEVICE_STATE);
   /** Null is a device without a step counter. */
   readonly stepCount = createObservableValue<number | null>(4210);
   readonly periodicTask = new FakePeriodicTask();
