@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { navigate, signIn } from '../../dev/driver/phone-page';
+import { SAMPLE_ALERTS } from '../../dev/panel/sample-alerts';
 import { waitUntil } from '../support/wait-until';
 import { type BrowserApp, openApp } from './open-app';
 import { getButton, listUnreachableControls, moveFocusTo, pressControl, waitForFocus } from './tv-remote';
@@ -88,6 +89,18 @@ test('a confirmation starts on Cancel and confines the focus', async () => {
   await pressControl(getButton(page, 'Unlock'), 'ArrowRight');
 
   await waitUntil(() => expect(hub.getState('lock.front_door')?.state).toBe('unlocked'));
+});
+
+test('a new alert starts on Dismiss', async () => {
+  const { page, hub } = await openTvHome('lock.front_door');
+  await navigate(page, '/alerts');
+  await pressControl(page.getByRole('switch', { name: /^Alerts/ }));
+  await page.getByText('Listening for alerts').waitFor();
+
+  await hub.sendNotification(SAMPLE_ALERTS.Leak);
+
+  await pressControl(getButton(page, 'Dismiss'));
+  await waitUntil(async () => expect(await page.getByText('Leak detected').count()).toBe(0));
 });
 
 test.each([

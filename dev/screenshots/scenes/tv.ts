@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { SAMPLE_ALERTS } from '../../panel/sample-alerts';
 import type { Scene } from '../scene';
+import { revokeSession, waitForSkeleton } from '../steps';
 
 const ENTITY_IDS = ['light.living_room_ceiling', 'lock.front_door', 'switch.coffee_maker', 'cover.garage_door'];
 
@@ -15,6 +16,10 @@ async function addFavourites(page: Page): Promise<void> {
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).press('Enter');
+}
+
+function clearCache(page: Page): Promise<void> {
+  return page.evaluate(() => window.preview.runtime.connections.selected.get()?.clearCache());
 }
 
 export const scenes: Scene[] = [
@@ -42,6 +47,46 @@ export const scenes: Scene[] = [
       await hub.stop();
       await page.getByText('Offline – showing last known state').scrollIntoViewIfNeeded();
       await capture('tv-home-offline');
+    },
+  },
+  {
+    name: 'tv-loading',
+    isTv: true,
+    async run({ page, hub, capture }) {
+      await addFavourites(page);
+      hub.core.commands.suspend('subscribe_entities');
+      await page.evaluate(() => window.preview.platform.isForeground.set(false));
+      await page.waitForFunction(() => window.preview.runtime.connections.selected.get()?.session.get() === null);
+      await clearCache(page);
+      await page.evaluate(() => window.preview.platform.isForeground.set(true));
+      await waitForSkeleton(page);
+      await capture('tv-loading');
+    },
+  },
+  {
+    name: 'tv-empty',
+    isTv: true,
+    async run({ page, hub, navigate, capture }) {
+      await page.getByRole('heading', { name: 'Areas' }).waitFor();
+      for (const { entityId } of hub.core.states.getAll()) hub.removeEntity(entityId);
+      await capture('tv-empty-no-devices', page.getByText('No devices yet'));
+      await navigate('/area?sectionId=area/attic');
+      await capture('tv-empty-area', page.getByText('Nothing in this area'));
+
+      await pressButton(page, 'Go back');
+      await hub.stop();
+      await page.getByText('Offline – showing last known state').waitFor();
+      await clearCache(page);
+      await capture('tv-empty-never-connected', page.getByText('Nothing to show yet'));
+    },
+  },
+  {
+    name: 'tv-signed-out',
+    isTv: true,
+    async run(context) {
+      await addFavourites(context.page);
+      await revokeSession(context);
+      await context.capture('tv-signed-out', context.page.getByText('Your session has ended'));
     },
   },
   {

@@ -24,7 +24,7 @@ function EditCard({ isEmpty }: { isEmpty: boolean }): ReactNode {
       </Text>
       {isEmpty && (
         <Text isSecondary isCentered>
-          Keep the devices you use most one press away.
+          Your main devices, one press away
         </Text>
       )}
     </Touchable>

@@ -2,35 +2,17 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOnline } from '../../connection/connection-status';
-import { useCanControl, useConnection, useConnectionStatus, useServer } from '../../runtime/hooks';
-import { Chip, IconButton, Notice, Screen, Skeleton, useTheme } from '../../ui';
+import { useConnectionStatus, useServer } from '../../runtime/hooks';
+import { Chip, IconButton, Screen, useTheme } from '../../ui';
 import { ConnectionBanner } from '../controls';
 import { EntityCard } from '../dashboards';
 import { RegistrationBanner, STATUS_LABELS } from '../servers';
 import { AreaCard } from './area-card';
+import { AreaPlaceholder } from './area-placeholder';
 import { CardRow } from './card-row';
 import { CAMERA_CARD_WIDTH } from './dimensions';
 import { FavouritesRow } from './favourites-row';
 import { useAreaSections } from './use-area-sections';
-
-function AreaPlaceholder({ isEmpty }: { isEmpty: boolean }): ReactNode {
-  const { serverId } = useConnection();
-  const isLive = isOnline(useConnectionStatus());
-  if (!useCanControl()) {
-    return (
-      <Notice
-        icon="home-search-outline"
-        title="Nothing to show yet"
-        message="Your areas and cameras appear once this TV has reached your hub."
-        action={{ label: 'Check server settings', onPress: () => router.push(`/servers/${serverId}`) }}
-      />
-    );
-  }
-  if (!isEmpty || !isLive) return <Skeleton rowCount={1} columnCount={4} rowHeight={124} />;
-  return (
-    <Notice icon="home-outline" title="No devices yet" message="Devices that are set up on your hub appear here." />
-  );
-}
 
 function AreaAndCameraRows(): ReactNode {
   const sections = useAreaSections();

@@ -66,6 +66,91 @@ test('offline, a favourite opens its details instead of toggling', async () => {
   expect(await screen.findByRole('heading', { name: 'Coffee maker' })).toBeOnTheScreen();
 });
 
+test("the details of another server's favourite leave the selected server unchanged", async () => {
+  const { tv } = await startTv();
+  const otherHub = await startFakeHub();
+  otherHub.setState('switch.pond_pump', 'off', { friendly_name: 'Pond pump' });
+  const homeServerId = tv.serverId;
+  const otherServerId = await tv.addServer(otherHub);
+  tv.runtime.favourites.add(otherServerId, 'switch.pond_pump');
+  tv.runtime.preferences.update({ selectedServerId: homeServerId });
+  await renderApp(tv);
+
+  await pressButton('Details of Pond pump');
+
+  await screen.findByRole('heading', { name: 'Pond pump' });
+  expect(tv.runtime.connections.selected.get()?.serverId).toBe(homeServerId);
+});
+
+describe('without states', () => {
+  /** The hub accepts the socket, and never sends its states. */
+  async function openLoadingTv(): Promise<void> {
+    const { hub, tv } = await startTv();
+    tv.runtime.favourites.add(tv.serverId, 'switch.coffee_maker');
+    hub.core.commands.suspend('subscribe_entities');
+    tv.platform.isForeground.set(false);
+    await tv.waitForStatus({ state: 'idle' });
+    tv.connection.clearCache();
+    tv.platform.isForeground.set(true);
+    await renderApp(tv);
+  }
+
+  async function openTvWithoutDevices(role: 'admin' | 'member'): Promise<void> {
+    const hub = await startFakeHub();
+    for (const { entityId } of hub.core.states.getAll()) hub.removeEntity(entityId);
+    await renderApp(await startPhone(hub, role, { deviceInfo: { isTv: true } }));
+  }
+
+  test('the areas are a skeleton while the hub is loading', async () => {
+    await openLoadingTv();
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('a favourite is not reported as missing while the hub is loading', async () => {
+    await openLoadingTv();
+
+    expect(await screen.findByRole('button', { name: 'Coffee maker, No saved state' })).toBeOnTheScreen();
+  });
+
+  test('a favourite that the hub has removed is reported as missing', async () => {
+    const { hub, tv } = await startTv();
+    tv.runtime.favourites.add(tv.serverId, 'switch.coffee_maker');
+    await renderApp(tv);
+
+    hub.removeEntity('switch.coffee_maker');
+
+    expect(await screen.findByRole('button', { name: 'Coffee maker, Not on your hub' })).toBeOnTheScreen();
+  });
+
+  test('a hub without devices leads an administrator to their set-up', async () => {
+    await openTvWithoutDevices('admin');
+
+    await pressButton('Set up a device');
+
+    expect(await screen.findByRole('heading', { name: 'Devices' })).toBeOnTheScreen();
+  });
+
+  test('a hub without devices offers a member no set-up', async () => {
+    await openTvWithoutDevices('member');
+
+    await screen.findByText('No devices yet');
+
+    expect(screen.queryByRole('button', { name: 'Set up a device' })).toBeNull();
+  });
+
+  test('a hub that was never reached offers the server settings', async () => {
+    const { hub, tv } = await startTv();
+    await hub.stop();
+    await tv.waitForStatus({ state: 'offline' });
+    tv.connection.clearCache();
+
+    await renderApp(tv);
+
+    expect(await screen.findByRole('button', { name: 'Check server settings' })).toBeOnTheScreen();
+  });
+});
+
 test('an unknown area has an empty state', async () => {
   const { tv } = await startTv();
 
