@@ -54,8 +54,7 @@ export const scenes: Scene[] = [
       });
       await hub.stop();
       await navigate('/surfaces');
-      await page.getByText('Your TVs appear when it is back.').waitFor();
-      await capture('surfaces-not-in-build-and-offline');
+      await capture('surfaces-not-in-build-and-offline', page.getByText('Your TVs appear when it is back.'));
     },
   },
   {
@@ -64,8 +63,15 @@ export const scenes: Scene[] = [
       const { page, navigate, capture } = context;
       await revokeSession(context);
       await navigate('/surfaces');
-      await page.getByText('Sign in to see your TVs.').waitFor();
-      await capture('surfaces-signed-out');
+      await capture('surfaces-signed-out', page.getByText('Sign in to see your TVs.'));
+    },
+  },
+  {
+    name: 'surfaces-error',
+    async run({ page, hub, navigate, capture }) {
+      hub.core.commands.remove('config_entries/get');
+      await navigate('/surfaces');
+      await capture('surfaces-error', page.getByText("Couldn't load your TVs"));
     },
   },
 ];

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useRuntime } from '../../runtime/context';
 import { Section } from '../../ui';
-import { NotIncludedRow, StatusRow } from './status-row';
-import type { StatusText } from './watch-status';
+import { NotIncludedRow, StatusRow, type StatusText } from './status-row';
 
 function describeCarStatus(isConnected: boolean): StatusText {
   const subtitle = isConnected ? "Connected. Open this app on your car's screen." : 'Not connected';

@@ -12,7 +12,7 @@ import { createSurfaceItem, getSnapshotStatus } from './snapshot';
 /** A visible surface repeats `open` every 20 s, so one that loses its connection is closed after this time. */
 export const OPEN_LEASE_MS = 60_000;
 /** How long states are tracked after a single request. It covers endpoint failover and a moving door. */
-export const REQUEST_LEASE_MS = 30_000;
+const REQUEST_LEASE_MS = 30_000;
 /** Keeps a snapshot below the 100 KB limit of a Wear OS message. */
 const MAX_ITEM_COUNT = 100;
 

@@ -3,9 +3,14 @@ import type { ReactNode } from 'react';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
 import { ListRow } from '../../ui';
-import type { StatusText } from './watch-status';
 
 const POLL_INTERVAL_MS = 3_000;
+
+export interface StatusText {
+  title: string;
+  subtitle: string;
+  isConnected: boolean;
+}
 
 interface StatusRowProps {
   surfaceName: 'car' | 'watch';

@@ -29,6 +29,19 @@ test('lists a registered TV and no phone', async () => {
   expect(await screen.findByText(/^Registered · /)).toHaveTextContent('Registered · BRAVIA 8');
 });
 
+test('Retry loads the TVs after a failure', async () => {
+  const hub = await startFakeHub();
+  const phone = await startPhone(hub);
+  hub.core.commands.remove('config_entries/get');
+  await renderApp(phone, '/surfaces');
+  await screen.findByText("Couldn't load your TVs");
+  hub.core.commands.add('config_entries/get', {}, () => []);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('No TV yet')).toBeOnTheScreen();
+});
+
 test('says that the build leaves the watch out', async () => {
   const phone = await startPhone(await startFakeHub());
   phone.platform.watch.isIncluded = false;

@@ -6,7 +6,7 @@ import type { ServerConnection } from '../../connection/server-connection';
 import { fetchDevices, type HubDevice } from '../../hub/devices';
 import { TV_MODEL_SUFFIX } from '../../hub/registration';
 import { useConnection, useConnectionStatus } from '../../runtime/hooks';
-import { Button, ListRow, Section } from '../../ui';
+import { ButtonListRow, ListRow, Section } from '../../ui';
 import { useHubQuery } from '../controls';
 
 async function fetchTvs(connection: ServerConnection): Promise<HubDevice[]> {
@@ -36,22 +36,22 @@ function TvRows(): ReactNode {
   if (!canControl(status)) {
     const openSignIn = (): void => router.push({ pathname: '/servers/sign-in', params: { serverId } });
     return (
-      <ListRow
+      <ButtonListRow
         icon="account-lock-outline"
         title="You are signed out"
         subtitle="Sign in to see your TVs."
-        trailing={<Button variant="text" label="Sign in" onPress={openSignIn} />}
+        button={{ label: 'Sign in', onPress: openSignIn }}
       />
     );
   }
   if (!error) return <ListRow icon="television" title="Checking…" subtitle="Asking your hub" />;
   return (
-    <ListRow
+    <ButtonListRow
       icon="alert-circle-outline"
       tone="alert"
       title="Couldn't load your TVs"
       subtitle={getErrorMessage(error)}
-      trailing={<Button variant="text" label="Try again" onPress={() => void refetch()} />}
+      button={{ label: 'Retry', onPress: () => void refetch() }}
     />
   );
 }

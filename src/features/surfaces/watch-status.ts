@@ -1,10 +1,5 @@
 import type { WatchNode } from '../../platform/watch';
-
-export interface StatusText {
-  title: string;
-  subtitle: string;
-  isConnected: boolean;
-}
+import type { StatusText } from './status-row';
 
 /** Describes the most usable of `nodes`. */
 export function describeWatchStatus(nodes: readonly WatchNode[] | null): StatusText {

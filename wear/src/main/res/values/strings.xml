@@ -3,7 +3,7 @@
   <string name="favourites">Favourites</string>
   <string name="confirm">Confirm</string>
   <string name="cancel">Cancel</string>
-  <string name="retry">Try again</string>
+  <string name="retry">Retry</string>
   <string name="open_app">Open</string>
   <string name="dismiss">OK</string>
   <string name="sending">Sending…</string>
