@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
 import type { CommandSender } from './command-sender';
+import { nullableTextSchema } from './schemas';
 import type { Command } from './socket';
 
 export interface Pipeline {
@@ -11,12 +12,11 @@ export interface Pipeline {
   canSpeak: boolean;
 }
 
-const engineSchema = z.catch(z.nullable(z.string()), null);
 const pipelineSchema = z.object({
   id: z.string(),
   name: z.string(),
-  stt_engine: engineSchema,
-  tts_engine: engineSchema,
+  stt_engine: nullableTextSchema,
+  tts_engine: nullableTextSchema,
 });
 
 export async function fetchPipelines(sender: CommandSender): Promise<Pipeline[]> {
@@ -59,8 +59,8 @@ export function createRunCommand(
   };
 }
 
-/** A frame without `bytes` ends the audio. */
-export function createAudioFrame(handlerId: number, bytes: Uint8Array = new Uint8Array()): Uint8Array {
+/** A frame with empty `bytes` ends the audio. */
+export function createAudioFrame(handlerId: number, bytes: Uint8Array): Uint8Array {
   const frame = new Uint8Array(bytes.length + 1);
   frame[0] = handlerId;
   frame.set(bytes, 1);
@@ -72,7 +72,7 @@ function defineEvent<Type extends string, Shape extends z.core.$ZodShape>(type: 
 }
 
 const intentOutputSchema = z.object({
-  conversation_id: z.catch(z.nullable(z.string()), null),
+  conversation_id: nullableTextSchema,
   continue_conversation: z.catch(z.boolean(), false),
   response: z.object({
     response_type: z.string(),

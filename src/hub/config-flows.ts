@@ -4,6 +4,7 @@ import { isObject, parseEach, parseJson, parseResponse } from '../common/parse';
 import type { CommandSender } from './command-sender';
 import { fetchConfigEntries } from './devices';
 import type { RestRequest } from './rest';
+import { optionalTextSchema } from './schemas';
 
 /** A step can wait for a device to answer. */
 const STEP_TIMEOUT_MS = 120_000;
@@ -15,12 +16,11 @@ export interface AdminClient extends CommandSender {
 }
 
 const valuesSchema = z.catch(z.record(z.string(), z.unknown()), {});
-const optionalText = z.catch(z.optional(z.string()), undefined);
 
 const flowSchema = z.object({
   flow_id: z.string(),
   handler: z.string(),
-  context: z.object({ source: z.string(), unique_id: optionalText, title_placeholders: valuesSchema }),
+  context: z.object({ source: z.string(), unique_id: optionalTextSchema, title_placeholders: valuesSchema }),
 });
 
 /** A config flow that the hub started by itself: for a discovered device, or to renew a sign-in. */
@@ -30,17 +30,17 @@ const stepSchema = z.object({
   /** `form`, `menu`, `progress`, `external`, `create_entry`, `abort`, or a type that a newer hub added. */
   type: z.string(),
   handler: z.string(),
-  step_id: optionalText,
+  step_id: optionalTextSchema,
   description_placeholders: valuesSchema,
   data_schema: z.catch(z.array(z.unknown()), []),
   errors: valuesSchema,
   menu_options: z.catch(z.union([z.array(z.string()), z.record(z.string(), z.string())]), []),
-  progress_action: optionalText,
-  url: optionalText,
-  reason: optionalText,
+  progress_action: optionalTextSchema,
+  url: optionalTextSchema,
+  reason: optionalTextSchema,
   /** The integration that holds the text of `reason`, when it is not `handler`. */
-  translation_domain: optionalText,
-  title: optionalText,
+  translation_domain: optionalTextSchema,
+  title: optionalTextSchema,
 });
 
 export type FlowStep = z.infer<typeof stepSchema>;

@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
 import { parseResponse } from '../common/parse';
+import { nullableTextSchema } from './schemas';
 import type { HubSocket } from './socket';
 
 const configSchema = z.object({
   state: z.string(),
   location_name: z.catch(z.string(), 'Home'),
-  external_url: z.catch(z.nullable(z.string()), null),
+  external_url: nullableTextSchema,
   unit_system: z.catch(z.object({ temperature: z.string() }), { temperature: '°C' }),
 });
 

@@ -1,18 +1,17 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
+import { nullableNumberSchema, nullableTextSchema } from './schemas';
 import type { Command } from './socket';
 
 export type ForecastType = 'daily' | 'hourly' | 'twice_daily';
 
-const optionalNumberSchema = z.catch(z.nullable(z.number()), null);
-
 const periodSchema = z.object({
   datetime: z.string(),
-  condition: z.catch(z.nullable(z.string()), null),
+  condition: nullableTextSchema,
   /** The highest temperature of a period that also has `templow`. */
-  temperature: optionalNumberSchema,
-  templow: optionalNumberSchema,
-  precipitation_probability: optionalNumberSchema,
+  temperature: nullableNumberSchema,
+  templow: nullableNumberSchema,
+  precipitation_probability: nullableNumberSchema,
   /** Only in a `twice_daily` forecast. */
   is_daytime: z.catch(z.nullable(z.boolean()), null),
 });

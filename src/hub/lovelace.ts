@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { AppError } from '../common/app-error';
 import { parseEach } from '../common/parse';
-import type { Command } from './socket';
+import type { CommandSender } from './command-sender';
 
 /** The default dashboard has this path once it is in the hub's list. Until then it has none. */
 const DEFAULT_URL_PATH = 'lovelace';
@@ -13,10 +13,6 @@ const listEntrySchema = z.object({
   require_admin: z.optional(z.boolean()),
 });
 
-interface Sender {
-  sendCommand(command: Command): Promise<unknown>;
-}
-
 export interface LovelaceDashboard {
   urlPath: string | null;
   title: string;
@@ -26,7 +22,7 @@ export interface LovelaceDashboard {
 }
 
 /** The hub lists and serves `require_admin` dashboards to every user, so they are filtered here. */
-export async function fetchLovelaceDashboards(sender: Sender, isAdmin: boolean): Promise<LovelaceDashboard[]> {
+export async function fetchLovelaceDashboards(sender: CommandSender, isAdmin: boolean): Promise<LovelaceDashboard[]> {
   const entries = parseEach(listEntrySchema, await sender.sendCommand({ type: 'lovelace/dashboards/list' }));
   const dashboards: LovelaceDashboard[] = entries.map((entry) => ({
     urlPath: entry.url_path,
@@ -41,7 +37,7 @@ export async function fetchLovelaceDashboards(sender: Sender, isAdmin: boolean):
 }
 
 /** Resolves with arbitrary JSON, or with null when the hub has no saved config for `urlPath`. */
-export async function fetchLovelaceConfig(sender: Sender, urlPath: string | null): Promise<unknown> {
+export async function fetchLovelaceConfig(sender: CommandSender, urlPath: string | null): Promise<unknown> {
   try {
     return await sender.sendCommand({ type: 'lovelace/config', url_path: urlPath });
   } catch (error) {

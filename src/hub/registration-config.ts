@@ -1,12 +1,11 @@
 import * as z from 'zod/mini';
 import { parseEach, parseResponse } from '../common/parse';
+import { nullableTextSchema } from './schemas';
 import type { HubSocket } from './socket';
 
-const optionalText = z.catch(z.nullable(z.string()), null);
-
 const registrationConfigSchema = z.object({
-  hass_device_id: optionalText,
-  remote_ui_url: optionalText,
+  hass_device_id: nullableTextSchema,
+  remote_ui_url: nullableTextSchema,
   entities: z.catch(z.record(z.string(), z.unknown()), {}),
 });
 
@@ -28,7 +27,11 @@ export function parseRegistrationConfig(reply: unknown): RegistrationConfig {
 }
 
 /** Hubs before 2026.8 have only `primary_config_entry`. */
-const deviceSchema = z.object({ id: z.string(), config_entry_id: optionalText, primary_config_entry: optionalText });
+const deviceSchema = z.object({
+  id: z.string(),
+  config_entry_id: nullableTextSchema,
+  primary_config_entry: nullableTextSchema,
+});
 
 /** The config entry id of every device in the hub's registry, by device id. */
 export async function fetchConfigEntryIds(socket: HubSocket): Promise<Map<string, string | null>> {

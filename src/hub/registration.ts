@@ -3,6 +3,7 @@ import { parseResponse } from '../common/parse';
 import type { DeviceInfo } from '../platform/core';
 import type { HubAddress, HubPlatform } from './http';
 import { sendRestRequest } from './rest';
+import { nullableTextSchema } from './schemas';
 import type { Webhook } from './webhook';
 
 const APP_NAME = 'Home Companion';
@@ -12,7 +13,7 @@ export const TV_MODEL_SUFFIX = ' (Android TV)';
 const registrationSchema = z.object({
   webhook_id: z.string(),
   secret: z.string(),
-  remote_ui_url: z.catch(z.nullable(z.string()), null),
+  remote_ui_url: nullableTextSchema,
 });
 
 /** The fields that a registration and `update_registration` share. */

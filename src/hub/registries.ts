@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
+import { nullableNumberSchema, nullableTextSchema } from './schemas';
 import type { HubSocket } from './socket';
 
 export interface Floor {
@@ -37,15 +38,14 @@ export interface Registries {
   entries: Map<string, RegistryEntry>;
 }
 
-const optionalText = z.catch(z.nullable(z.string()), null);
-const floorSchema = z.object({ floor_id: z.string(), name: z.string(), level: z.catch(z.nullable(z.number()), null) });
+const floorSchema = z.object({ floor_id: z.string(), name: z.string(), level: nullableNumberSchema });
 const areaSchema = z.object({
   area_id: z.string(),
   name: z.string(),
-  icon: optionalText,
-  floor_id: optionalText,
-  temperature_entity_id: optionalText,
-  humidity_entity_id: optionalText,
+  icon: nullableTextSchema,
+  floor_id: nullableTextSchema,
+  temperature_entity_id: nullableTextSchema,
+  humidity_entity_id: nullableTextSchema,
 });
 
 function parseFloors(result: unknown): Floor[] {

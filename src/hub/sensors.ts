@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { parseResponse } from '../common/parse';
+import { AppError } from '../common/app-error';
+import { isObject, parseResponse } from '../common/parse';
 import type { WebhookRequest } from './webhook';
 
 /** The hub replaces a longer state with `unknown`. */
@@ -32,10 +33,7 @@ export interface SensorUpdate {
 
 export type SensorUpdateResult = 'accepted' | 'notRegistered' | 'rejected';
 
-const updateReplySchema = z.record(
-  z.string(),
-  z.object({ success: z.boolean(), error: z.optional(z.object({ code: z.string() })) }),
-);
+const updateResultSchema = z.object({ success: z.boolean(), error: z.optional(z.object({ code: z.string() })) });
 
 function createValueFields({ sensor, state }: SensorUpdate): object {
   return {
@@ -73,7 +71,8 @@ export function createSensorUpdateRequest(updates: SensorUpdate[]): WebhookReque
 }
 
 export function parseSensorUpdateResult(reply: unknown, key: string): SensorUpdateResult {
-  const result = parseResponse(updateReplySchema, reply, 'update_sensor_states')[key];
+  if (!isObject(reply)) throw new AppError('invalidResponse', 'The response to update_sensor_states is not an object.');
+  const result = updateResultSchema.safeParse(reply[key]).data;
   if (result?.success) return 'accepted';
   return result?.error?.code === 'not_registered' ? 'notRegistered' : 'rejected';
 }

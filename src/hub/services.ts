@@ -1,15 +1,15 @@
 import * as z from 'zod/mini';
 import { isObject } from '../common/parse';
 import type { CommandSender } from './command-sender';
+import { optionalTextSchema } from './schemas';
 import { fetchTranslations, type Translations } from './translations';
 
 /** Any one entry must be supported. An entry that is a list needs all of its bits. */
 const featuresSchema = z.optional(z.array(z.union([z.number(), z.array(z.number())])));
-const textSchema = z.catch(z.optional(z.string()), undefined);
 
 const fieldSchema = z.object({
-  name: textSchema,
-  description: textSchema,
+  name: optionalTextSchema,
+  description: optionalTextSchema,
   required: z.optional(z.boolean()),
   advanced: z.optional(z.boolean()),
   example: z.optional(z.unknown()),
@@ -22,7 +22,7 @@ const fieldSchema = z.object({
 const entityFilterSchema = z.object({ supported_features: featuresSchema });
 
 const serviceSchema = z.object({
-  name: textSchema,
+  name: optionalTextSchema,
   fields: z.optional(z.record(z.string(), z.unknown())),
   target: z.nullish(z.object({ entity: z.optional(z.array(entityFilterSchema)) })),
   response: z.optional(z.object({ optional: z.boolean() })),

@@ -1,16 +1,13 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
 import type { Unsubscribe } from '../platform/core';
-import type { Command, HubSocket } from './socket';
+import type { CommandSender } from './command-sender';
+import type { HubSocket } from './socket';
 import { isVersionAtLeast } from './version';
 
 /** The first version with `frontend/set_system_data`. */
 export const MIN_SHARING_VERSION = '2025.12';
 const INDEX_KEY = 'hearth.dashboards';
-
-interface Sender {
-  sendCommand(command: Command): Promise<unknown>;
-}
 
 export function supportsSharing(hubVersion: string): boolean {
   return isVersionAtLeast(hubVersion, MIN_SHARING_VERSION);
@@ -30,12 +27,12 @@ function parseIndex(value: unknown): string[] | undefined {
   return Array.isArray(value) ? [...new Set(parseEach(z.string(), value))] : undefined;
 }
 
-async function setValue(sender: Sender, key: string, value: unknown): Promise<void> {
+async function setValue(sender: CommandSender, key: string, value: unknown): Promise<void> {
   await sender.sendCommand({ type: 'frontend/set_system_data', key, value });
 }
 
 /** A write replaces the whole index, so it is read again first to keep the entries of other administrators. */
-async function setIndexEntry(sender: Sender, shareId: string, isListed: boolean): Promise<void> {
+async function setIndexEntry(sender: CommandSender, shareId: string, isListed: boolean): Promise<void> {
   const result = await sender.sendCommand({ type: 'frontend/get_system_data', key: INDEX_KEY });
   const shareIds = parseIndex(getValue(result)) ?? [];
   if (shareIds.includes(shareId) === isListed) return;
@@ -43,12 +40,12 @@ async function setIndexEntry(sender: Sender, shareId: string, isListed: boolean)
 }
 
 /** Writes the value before the index, so that the index never lists an unset key. */
-export async function putSharedDashboard(sender: Sender, shareId: string, value: unknown): Promise<void> {
+export async function putSharedDashboard(sender: CommandSender, shareId: string, value: unknown): Promise<void> {
   await setValue(sender, getDashboardKey(shareId), value);
   await setIndexEntry(sender, shareId, true);
 }
 
-export async function removeSharedDashboard(sender: Sender, shareId: string): Promise<void> {
+export async function removeSharedDashboard(sender: CommandSender, shareId: string): Promise<void> {
   await setIndexEntry(sender, shareId, false);
   await setValue(sender, getDashboardKey(shareId), null);
 }

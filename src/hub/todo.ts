@@ -1,16 +1,15 @@
 import * as z from 'zod/mini';
 import { isObject, parseEach } from '../common/parse';
+import { nullableTextSchema } from './schemas';
 import type { Command } from './socket';
-
-const optionalTextSchema = z.catch(z.nullable(z.string()), null);
 
 const itemSchema = z.object({
   uid: z.string(),
   summary: z.catch(z.string(), ''),
   status: z.catch(z.enum(['needs_action', 'completed']), 'needs_action'),
   /** An ISO date, with or without a time. */
-  due: optionalTextSchema,
-  description: optionalTextSchema,
+  due: nullableTextSchema,
+  description: nullableTextSchema,
 });
 
 export type TodoItem = z.infer<typeof itemSchema>;
