@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { encodeSpeech } from '../../dev/fake-hub/assist/fake-speech';
 import { createSpeechPipeline, registerUtterance } from '../real-hub/speech';
 import { pressButton } from '../support/onboarding';
@@ -56,6 +57,18 @@ test('text from the system assistant fills the box and is not sent', async () =>
   await screen.findByRole('button', { name: 'Send', disabled: false });
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(sentence);
   expect(JSON.stringify(phone.platform.transport.records)).not.toContain('assist_pipeline/run');
+});
+
+test('the talk button makes room for the reply while the keyboard is open', async () => {
+  await renderApp(await startPhone(await startFakeHub()), '/assist');
+  await screen.findByRole('button', { name: 'Talk' });
+  const event = { endCoordinates: { screenX: 0, screenY: 440, width: 360, height: 300 } };
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidShow', event));
+  expect(screen.queryByRole('button', { name: 'Talk' })).toBeNull();
+
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide', event));
+  expect(screen.getByRole('button', { name: 'Talk' })).toBeOnTheScreen();
 });
 
 test('a request goes to the pipeline that the user chose', async () => {

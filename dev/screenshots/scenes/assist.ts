@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import type { Scene } from '../scene';
+import { revokeSession } from '../steps';
 
 async function sendText(page: Page, text: string, reply: RegExp): Promise<void> {
   await page.getByLabel('Message').fill(text);
@@ -50,6 +51,19 @@ export const scenes: Scene[] = [
       await hub.stop();
       await page.getByText('Offline – showing last known state').last().waitFor();
       await capture('assist-offline');
+    },
+  },
+  {
+    name: 'assist-states',
+    async run(context) {
+      const { page, hub, navigate, capture } = context;
+      hub.core.commands.remove('assist_pipeline/pipeline/list');
+      await navigate('/assist');
+      await page.getByText('Assist is not available').waitFor();
+      await capture('assist-error');
+      await revokeSession(context);
+      await page.getByText('Your session has ended').last().waitFor();
+      await capture('assist-signed-out');
     },
   },
 ];

@@ -4,26 +4,16 @@ import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-nat
 import { getErrorMessage } from '../../common/error-messages';
 import { isOnline } from '../../connection/connection-status';
 import { useRuntime } from '../../runtime/context';
-import { useConnection, useObservable, useSelector } from '../../runtime/hooks';
-import { EmptyState, IconButton, type MenuItem, Notice, Screen, SPACING, useOverlays } from '../../ui';
+import { useCanControl, useConnection, useObservable, useSelector } from '../../runtime/hooks';
+import { IconButton, type MenuItem, Notice, Screen, SPACING, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../controls';
 import { MessageList } from './message-list';
 import { ProblemNotice } from './problem-notice';
 import { TalkButton } from './talk-button';
 import { TextComposer } from './text-composer';
+import { useKeyboardVisible } from './use-keyboard-visible';
 import { usePipelines } from './use-pipelines';
-
-function Welcome({ isCompact }: { isCompact: boolean }): ReactNode {
-  return (
-    <EmptyState
-      icon="microphone"
-      size={isCompact ? 100 : 170}
-      satelliteIcons={isCompact ? [] : ['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}
-      title="Talk to your home"
-      message="Try “Turn on the kitchen lights”. Only your hub hears what you say."
-    />
-  );
-}
+import { Welcome } from './welcome';
 
 export function AssistScreen(): ReactNode {
   const { assist, platform } = useRuntime();
@@ -40,7 +30,11 @@ export function AssistScreen(): ReactNode {
 
   const scrollRef = useRef<ScrollViewInstance>(null);
   const hasMessages = state.messages.length > 0;
-  const hasNotice = query.isError || !!state.problem;
+  const hasBanner = !useCanControl();
+  const showsLoadError = query.isError && !hasBanner;
+  const hasNotice = showsLoadError || !!state.problem;
+  // With the keyboard open, the talk button would leave no room for the reply.
+  const isTyping = useKeyboardVisible() && state.phase !== 'listening';
 
   function revealNewest(): void {
     if (hasMessages || hasNotice) scrollRef.current?.scrollToEnd({ animated: false });
@@ -96,9 +90,9 @@ export function AssistScreen(): ReactNode {
         onContentSizeChange={revealNewest}
         onLayout={revealNewest}
       >
-        {hasMessages ? <MessageList state={state} /> : <Welcome isCompact={hasNotice} />}
+        {hasMessages ? <MessageList state={state} /> : <Welcome isCompact={hasNotice || hasBanner || isTyping} />}
         <View style={styles.notices}>
-          {query.isError && (
+          {showsLoadError && (
             <Notice
               kind="error"
               icon="alert-circle-outline"
@@ -111,7 +105,7 @@ export function AssistScreen(): ReactNode {
         </View>
       </ScrollView>
       <View style={styles.controls}>
-        <TalkButton conversation={conversation} phase={state.phase} pipeline={usablePipeline} />
+        {!isTyping && <TalkButton conversation={conversation} phase={state.phase} pipeline={usablePipeline} />}
         <TextComposer
           key={initialText}
           initialText={initialText}

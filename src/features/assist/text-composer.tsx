@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FocusRing, IconButton, MIN_TARGET_SIZE, TYPE_SCALE, useTheme, useTvFocus } from '../../ui';
+import { FocusRing, IconButton, INPUT_STYLE, useTheme, useTvFocus } from '../../ui';
 
 export interface TextComposerProps {
   initialText: string;
@@ -42,12 +42,5 @@ export function TextComposer({ initialText, isDisabled, onSend }: TextComposerPr
 
 const styles = StyleSheet.create({
   composer: { flexDirection: 'row', alignItems: 'center', paddingStart: 20, padding: 4, borderRadius: 28 },
-  input: {
-    ...TYPE_SCALE.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { ...INPUT_STYLE, flex: 1 },
 });
