@@ -94,8 +94,9 @@ export const scenes: Scene[] = [
       await page.getByText('Reading light').waitFor();
       await capture('widgets-list');
       await navigate('/widgets/lamp');
-      await page.getByLabel('Brightness pct').waitFor();
+      await page.getByLabel(/^Brightness/).waitFor();
       await capture('widgets-form-light');
+      await capture('widgets-form-colour', page.getByRole('radio', { name: 'Warm white' }));
       await navigate('/widgets/temperature');
       await page.getByRole('heading', { name: 'Sensor widget', exact: true }).waitFor();
       await capture('widgets-form-sensor');

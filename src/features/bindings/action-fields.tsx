@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { getErrorMessage } from '../../common/error-messages';
-import { type EntityState, formatIdentifier, getDefaultAction, getServiceLabel, isAvailable } from '../../entities';
+import { type EntityState, formatIdentifier, getDefaultAction, getServiceLabel } from '../../entities';
 import { Button, Notice, Skeleton } from '../../ui';
+import { canRunDefaultAction } from './binding-item';
 import { DEFAULT_SERVICE_ID, type FormValues } from './form-values';
 import { SelectField, type SelectOption, useOptionPicker } from './select-field';
 import { ServiceFieldInput } from './service-field-input';
@@ -12,10 +13,6 @@ function createDefaultOption(entity: EntityState | undefined): SelectOption {
   const call = entity && getDefaultAction(entity);
   const description = call ? `Follows the state. Right now: ${getServiceLabel(call)}` : 'Follows the state';
   return { id: DEFAULT_SERVICE_ID, label: 'Same as its card', description };
-}
-
-export function canRunDefaultAction(entity: EntityState | undefined): boolean {
-  return !entity || !isAvailable(entity) || getDefaultAction(entity) !== null;
 }
 
 function ServiceStatus({ services }: { services: ServiceOptionsState }): ReactNode {

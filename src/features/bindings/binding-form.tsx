@@ -7,8 +7,8 @@ import { useConnection, useEntity, useHome } from '../../runtime/hooks';
 import { Button, FormField, navigateBack, Notice, Screen, Section, useDiscardGuard, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../controls';
 import { useEntityPicker } from '../entity-browser';
-import { ActionFields, canRunDefaultAction } from './action-fields';
-import { type BindingItem, mayRequireConfirmation, presentBinding } from './binding-item';
+import { ActionFields } from './action-fields';
+import { type BindingItem, canRunDefaultAction, mayRequireConfirmation, presentBinding } from './binding-item';
 import type { BindingDraft } from './binding-records';
 import {
   createCall,
@@ -34,8 +34,6 @@ export interface SubmitAction {
 export interface BindingFormProps {
   title: string;
   kind: Binding['kind'];
-  /** What the `label` is called. */
-  labelName: string;
   saved?: Binding;
   /** The first is the main one. */
   submitActions: SubmitAction[];
@@ -54,7 +52,7 @@ function suggestLabel(entity: EntityState | undefined): string {
 
 /** The screen that creates or edits a widget, a quick-settings tile or a tag. It needs a `ServerScope`. */
 export function BindingForm(props: BindingFormProps): ReactNode {
-  const { title, kind, labelName, saved, submitActions, renderPreview, onSaved = navigateBack } = props;
+  const { title, kind, saved, submitActions, renderPreview, onSaved = navigateBack } = props;
   const { serverId, entities } = useConnection();
   const home = useHome();
   const { runReportingErrors } = useOverlays();
@@ -106,8 +104,8 @@ export function BindingForm(props: BindingFormProps): ReactNode {
     await runReportingErrors(async () => setSaved(await onSubmit(createDraft(validValues))));
   }
 
-  const previewBinding = { ...draft, id: saved?.id ?? '', kind, label: draft.label || labelName };
-  const item = presentBinding(previewBinding, entity, home, { isStale: false, updatedAtMs: null });
+  const previewBinding = { ...draft, id: saved?.id ?? '', kind, label: draft.label || 'Label' };
+  const item = presentBinding(previewBinding, entity, home);
   const placeholder = { icon: 'plus', stateText: 'Choose a device' };
   return (
     <Screen
@@ -136,7 +134,7 @@ export function BindingForm(props: BindingFormProps): ReactNode {
         <FormField
           control={form.control}
           name="label"
-          label={labelName}
+          label="Label"
           hint={`${draft.label.length} of ${MAX_LABEL_LENGTH}`}
         />
         {hasAction && entityId !== '' && (

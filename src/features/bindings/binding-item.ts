@@ -6,6 +6,7 @@ import {
   getDefaultAction,
   getDomain,
   getDomainIcon,
+  isAvailable,
   presentEntity,
   type Tone,
 } from '../../entities';
@@ -22,6 +23,8 @@ export interface Freshness {
   /** When the state was last read. Null while it is live, and before the first read. */
   updatedAtMs: number | null;
 }
+
+export const LIVE_FRESHNESS: Freshness = { isStale: false, updatedAtMs: null };
 
 /** What a widget, a quick-settings tile, the car or the watch shows for a binding. */
 export interface BindingItem extends Freshness {
@@ -55,18 +58,20 @@ export function mayRequireConfirmation({ entityId, call }: Pick<Binding, 'entity
   return SENSITIVE_ID_PATTERN.test(json) || INDIRECT_TARGET_PATTERN.test(json) || hasOtherEntityIds;
 }
 
+/** An unavailable entity has no default action, but it may be back by the time of the tap. */
+export function canRunDefaultAction(entity: EntityState | undefined): boolean {
+  return !entity || !isAvailable(entity) || getDefaultAction(entity) !== null;
+}
+
 export function presentBinding(
   binding: Pick<Binding, 'id' | 'kind' | 'label' | 'entityId' | 'call'>,
   entity: EntityState | undefined,
   context: DisplayContext,
-  freshness: Freshness,
+  freshness = LIVE_FRESHNESS,
 ): BindingItem {
   const presentation = entity && presentEntity(entity, context);
   const icon = presentation?.icon ?? getDomainIcon(getDomain(binding.entityId));
   const tone = presentation?.tone ?? 'neutral';
-  const isAvailable = presentation?.isAvailable ?? false;
-  // An unavailable entity has no default action, but it may be back by the time of the tap.
-  const hasDefaultAction = !entity || !isAvailable || getDefaultAction(entity) !== null;
   return {
     id: binding.id,
     label: binding.label,
@@ -75,9 +80,9 @@ export function presentBinding(
     stateText: presentation?.summary ?? 'Not found',
     tone,
     isActive: tone !== 'neutral',
-    isAvailable,
+    isAvailable: presentation?.isAvailable ?? false,
     isSensitive: mayRequireConfirmation(binding),
-    hasAction: binding.kind !== 'sensorWidget' && (binding.call !== null || hasDefaultAction),
+    hasAction: binding.kind !== 'sensorWidget' && (binding.call !== null || canRunDefaultAction(entity)),
     ...freshness,
   };
 }

@@ -3,14 +3,16 @@ import type { Binding } from '../../actions/binding';
 import { describeServiceCall, type EntityState, getDefaultAction } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { ServerScopeContext, useEntity, useHome, useObservable, useServer } from '../../runtime/hooks';
-import { ListRow, type ListRowProps, useOverlays } from '../../ui';
+import { IconButton, ListRow, useOverlays, useTheme } from '../../ui';
 import { presentBinding } from './binding-item';
 import type { BindingDraft } from './binding-records';
 
-export interface BindingRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {
+export interface BindingRowProps {
   binding: Binding;
   /** Replaces the description of the action. */
   warning?: string;
+  onPress(): void;
+  onShowOptions(): void;
 }
 
 /** What a binding would do now, in the user's words: "Unlock Front door". */
@@ -20,20 +22,29 @@ export function describeBinding({ call }: Pick<BindingDraft, 'call'>, entity: En
   return currentCall ? describeServiceCall(currentCall, entity.friendlyName) : entity.friendlyName;
 }
 
-function ScopedBindingRow({ binding, warning, ...rowProps }: BindingRowProps): ReactNode {
+function ScopedBindingRow({ binding, warning, onPress, onShowOptions }: BindingRowProps): ReactNode {
+  const { colors } = useTheme();
   const entity = useEntity(binding.entityId);
   const server = useServer();
   const hasSeveralServers = useObservable(useRuntime().serverRecords).length > 1;
-  const { icon, tone, stateText } = presentBinding(binding, entity, useHome(), { isStale: false, updatedAtMs: null });
+  const { icon, tone, stateText } = presentBinding(binding, entity, useHome());
   const description = entity && binding.kind === 'sensorWidget' ? stateText : describeBinding(binding, entity);
   const details = [description, hasSeveralServers && server?.name];
   return (
     <ListRow
-      {...rowProps}
       icon={icon}
       tone={tone}
       title={binding.label}
       subtitle={warning ?? details.filter(Boolean).join(' · ')}
+      onPress={onPress}
+      trailing={
+        <IconButton
+          icon="dots-vertical"
+          label={`Options for ${binding.label}`}
+          color={colors.secondaryText}
+          onPress={onShowOptions}
+        />
+      }
     />
   );
 }

@@ -7,7 +7,7 @@ import type { ServerConnection } from '../../connection/server-connection';
 import { applyPrediction, type EntityState, getStateTone, predictState, type StatePrediction } from '../../entities';
 import type { Core } from '../../runtime/core';
 import type { CacheTable } from '../../storage/cache';
-import type { Freshness } from './binding-item';
+import { type Freshness, LIVE_FRESHNESS } from './binding-item';
 
 /** One and a half of Android's 30-minute widget update periods. */
 export const STALE_AFTER_MS = 45 * 60_000;
@@ -61,7 +61,7 @@ export class BoundEntities {
   getState(entityId: string): { entity: EntityState | undefined; freshness: Freshness } {
     const { entities, status } = this.connection;
     const entity = entities.get(entityId);
-    if (this.isLive) return { entity, freshness: { isStale: false, updatedAtMs: null } };
+    if (this.isLive) return { entity, freshness: LIVE_FRESHNESS };
 
     const effect = this.findConfirmedEffect(entityId);
     const updatedAtMs = effect?.confirmedAtMs ?? this.getReadTimeMs();
@@ -69,7 +69,8 @@ export class BoundEntities {
     const isSignedOut = ['signedOut', 'authFailed'].includes(status.get().state);
     const freshness = { isStale: isOld || isSignedOut || this.hasFailedRead, updatedAtMs };
     if (!entity || this.missingIds.includes(entityId)) return { entity: undefined, freshness };
-    return { entity: effect && !this.hasPrediction(entityId) ? applyEffect(entity, effect) : entity, freshness };
+    if (!effect || this.hasPrediction(entityId)) return { entity, freshness };
+    return { entity: applyPrediction(entity, effect.prediction, effect.confirmedAtMs), freshness };
   }
 
   /** Reads the states unless they are live. Never rejects: a failure marks them stale. */
@@ -177,8 +178,4 @@ export class BoundEntities {
     };
     this.readBackTimer.start(READ_BACK_DELAY_MS, () => void readBack());
   }
-}
-
-function applyEffect(entity: EntityState, { prediction, confirmedAtMs }: ConfirmedEffect): EntityState {
-  return applyPrediction(entity, prediction, confirmedAtMs);
 }

@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { isObject, parseJson } from '../../common/parse';
 
 export interface FieldOption {
@@ -15,7 +16,7 @@ export type ParsedField = { value: unknown } | { error: string };
 
 const NUMBER_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)$/;
 const TIME_PATTERN = /^([01]?\d|2[0-3])[:.]([0-5]\d)(?::([0-5]\d))?$/;
-const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DURATION_PATTERN = /^(\d+):([0-5]?\d)(?::([0-5]?\d))?$/;
 const PAIR_PATTERN = /^(\w+)\s*:\s+(.+)$/;
 
@@ -50,10 +51,14 @@ function parseTime(text: string): string | null {
   return hours ? `${hours.padStart(2, '0')}:${minutes}:${seconds}` : null;
 }
 
+function isValidDate(text: string): boolean {
+  return DATE_PATTERN.test(text) && DateTime.fromISO(text).isValid;
+}
+
 function parseDateTime(text: string): ParsedField {
   const [date = '', timeText = ''] = text.split(/[\sT]+/);
   const time = parseTime(timeText);
-  return DATE_PATTERN.test(date) && time
+  return isValidDate(date) && time
     ? { value: `${date} ${time}` }
     : { error: 'Enter a date and a time, such as 2027-03-31 07:30.' };
 }
@@ -100,7 +105,7 @@ export function parseFieldText(input: FieldInput, text: string): ParsedField {
       return time ? { value: time } : { error: 'Enter a time, such as 07:30.' };
     }
     case 'date':
-      return DATE_PATTERN.test(text) ? { value: text } : { error: 'Enter a date, such as 2027-03-31.' };
+      return isValidDate(text) ? { value: text } : { error: 'Enter a date, such as 2027-03-31.' };
     case 'datetime':
       return parseDateTime(text);
     case 'list':

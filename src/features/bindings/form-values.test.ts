@@ -68,7 +68,7 @@ describe('the schema', () => {
   }
 
   test.each([
-    ['  ', ['Enter a name.']],
+    ['  ', ['Enter a label.']],
     [` ${'a'.repeat(30)} `, []],
     ['a'.repeat(31), ['Use at most 30 characters.']],
   ])('checks the label "%s"', (label, messages) => {
@@ -91,6 +91,8 @@ test.each<[FieldInput, string, unknown]>([
   [{ type: 'color' }, '300, 0, 0', { error: 'Enter red, green and blue from 0 to 255, such as 255, 160, 60.' }],
   [{ type: 'choice', options: [{ value: false, label: 'No' }] }, 'false', { value: false }],
   [{ type: 'time' }, '7.30', { value: '07:30:00' }],
+  [{ type: 'date' }, '2028-02-29', { value: '2028-02-29' }],
+  [{ type: 'date' }, '2027-02-29', { error: 'Enter a date, such as 2027-03-31.' }],
   [{ type: 'datetime' }, '2027-03-31 7:30', { value: '2027-03-31 07:30:00' }],
   [{ type: 'duration' }, '0:45', { value: { hours: 0, minutes: 45, seconds: 0 } }],
   [{ type: 'list' }, 'up, ok,', { value: ['up', 'ok'] }],

@@ -17,7 +17,7 @@ const formSchema = z.object({
     .string()
     .check(
       z.trim(),
-      z.minLength(1, 'Enter a name.'),
+      z.minLength(1, 'Enter a label.'),
       z.maxLength(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters.`),
     ),
   /** What the user entered, by field key. */
@@ -25,6 +25,11 @@ const formSchema = z.object({
 });
 
 export type FormValues = z.infer<typeof formSchema>;
+
+/** Returns the form's error for `label`, for a dialog that only renames. */
+export function validateLabel(label: string): string | undefined {
+  return formSchema.shape.label.safeParse(label).error?.issues[0]?.message;
+}
 
 function getServiceId(call: ServiceCall | null | undefined): string {
   return call ? `${call.domain}.${call.service}` : DEFAULT_SERVICE_ID;

@@ -1,2 +1,3 @@
 export { BindingForm, type SubmitAction } from './binding-form';
 export { BindingRow, describeBinding, useDeleteBinding } from './binding-row';
+export { validateLabel } from './form-values';

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FONTS, Icon, ListRow, RADIUS, Sheet, Text, Touchable, useOverlays, useTheme } from '../../ui';
-
-/** The limit of a `TextField`. */
-const MAX_FONT_SCALE = 1.5;
+import { Icon, ListRow, RADIUS, Sheet, SPACING, Text, Touchable, useOverlays, useTheme } from '../../ui';
 
 export interface SelectOption {
   id: string;
@@ -44,7 +41,7 @@ export interface SelectFieldProps {
 
 /** Looks like a text field, and opens a picker. */
 export function SelectField({ label, valueText, error, isDisabled, onPress }: SelectFieldProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, outline } = useTheme();
   const accentColor = error ? colors.tones.alert.text : colors.secondaryText;
   return (
     <View style={styles.container}>
@@ -52,19 +49,14 @@ export function SelectField({ label, valueText, error, isDisabled, onPress }: Se
         aria-label={`${label}, ${valueText}`}
         disabled={isDisabled}
         onPress={() => onPress()}
-        style={[styles.field, { borderColor: accentColor }]}
+        style={[styles.field, { borderColor: accentColor }, error ? styles.invalidField : outline]}
       >
-        <Text
-          variant="caption"
-          color={accentColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.label, { backgroundColor: colors.card }]}
-        >
-          {label}
-        </Text>
-        <Text isSecondary={isDisabled} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
-          {valueText}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="caption" color={accentColor}>
+            {label}
+          </Text>
+          <Text isSecondary={isDisabled}>{valueText}</Text>
+        </View>
         {!isDisabled && <Icon name="menu-down" color={colors.secondaryText} />}
       </Touchable>
       {error && (
@@ -77,25 +69,18 @@ export function SelectField({ label, valueText, error, isDisabled, onPress }: Se
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 4, paddingTop: 6 },
+  container: { gap: 4 },
   field: {
-    minHeight: 50,
-    paddingStart: 16,
+    paddingStart: SPACING.margin - 1,
     paddingEnd: 12,
-    paddingVertical: 12,
+    paddingTop: 8,
+    paddingBottom: 12,
     borderWidth: 1,
     borderRadius: RADIUS.field,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  label: {
-    position: 'absolute',
-    top: 0,
-    start: 12,
-    paddingHorizontal: 4,
-    fontFamily: FONTS.regular,
-    transform: [{ translateY: '-50%' }],
-  },
-  value: { flex: 1, fontSize: 16 },
-  error: { paddingHorizontal: 16 },
+  invalidField: { borderWidth: 2 },
+  texts: { flex: 1, gap: 2 },
+  error: { paddingHorizontal: SPACING.margin },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEntity } from '../../runtime/hooks';
 import { Button, Icon, MIN_TARGET_SIZE, RADIUS, TextField, Touchable, useTheme } from '../../ui';
 import { useEntityPicker } from '../entity-browser';
@@ -9,6 +9,7 @@ import type { FormValues } from './form-values';
 import { SelectField, useOptionPicker } from './select-field';
 import type { ServiceField } from './service-options';
 
+/** Six targets fit a 360 dp screen. */
 const LIGHT_COLORS = {
   'Warm white': '255, 190, 120',
   Red: '255, 40, 40',
@@ -16,7 +17,6 @@ const LIGHT_COLORS = {
   Green: '40, 200, 90',
   Blue: '40, 110, 255',
   Purple: '170, 80, 255',
-  Pink: '255, 90, 170',
 };
 
 const FORMAT_HINTS: Partial<Record<FieldInput['type'], string>> = {
@@ -49,7 +49,7 @@ function getInputMode(input: FieldInput): 'decimal' | 'text' {
 function ColorSwatches({ text, onChange }: Pick<InputProps, 'text' | 'onChange'>): ReactNode {
   const { colors, outline } = useTheme();
   return (
-    <ScrollView horizontal role="radiogroup" showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <View role="radiogroup" style={styles.swatches}>
       {Object.entries(LIGHT_COLORS).map(([name, channels]) => (
         <Touchable
           key={name}
@@ -68,7 +68,7 @@ function ColorSwatches({ text, onChange }: Pick<InputProps, 'text' | 'onChange'>
           </View>
         </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -127,6 +127,7 @@ export function ServiceFieldInput({
 }
 
 const styles = StyleSheet.create({
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', maxWidth: 400 },
   swatchTarget: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, padding: 6, borderRadius: RADIUS.pill },
   swatch: { flex: 1, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   check: { padding: 2, borderRadius: RADIUS.pill },

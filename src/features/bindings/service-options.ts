@@ -19,6 +19,17 @@ const BOOLEAN_OPTIONS = [
   { value: true, label: 'Yes' },
   { value: false, label: 'No' },
 ];
+/** For a hub without translations: the fields whose key is not made of plain words. */
+const FIELD_LABELS: Record<string, string> = {
+  brightness_pct: 'Brightness',
+  brightness_step_pct: 'Brightness step',
+  color_temp_kelvin: 'Colour temperature',
+  rgb_color: 'Colour',
+  hs_color: 'Hue and saturation',
+  hvac_mode: 'Mode',
+  target_temp_low: 'Lowest temperature',
+  target_temp_high: 'Highest temperature',
+};
 
 export interface ServiceField {
   key: string;
@@ -115,7 +126,7 @@ function createField(entity: EntityState, field: FieldDescription): ServiceField
   const example = input.type === 'object' && typeof field.example === 'string' ? field.example : null;
   return {
     key: field.key,
-    label: field.name ?? formatIdentifier(field.key),
+    label: field.name ?? FIELD_LABELS[field.key] ?? formatIdentifier(field.key),
     description: example ? `For example: ${example.replace(/^\[|\]$/g, '')}` : field.description,
     isRequired,
     isAdvanced: !isRequired && (field.advanced === true || input.type === 'object'),

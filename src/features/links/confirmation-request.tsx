@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { ActionRequest, ActionResult } from '../../actions/action';
 import { useRuntime } from '../../runtime/context';
-import { ConfirmationView, FailureScreen, ProgressScreen } from './confirmation-view';
+import { ConfirmationView } from './confirmation-view';
 import { getEntityRoute } from './service';
+import { FailureScreen, ProgressScreen } from './status-screens';
 
 export interface ConfirmationRequestProps {
   request: ActionRequest;

@@ -4,7 +4,8 @@ import type { ActionSource } from '../../actions/action';
 import { createBindingRequest } from '../../actions/binding';
 import { useRuntime } from '../../runtime/context';
 import { ConfirmationRequest } from './confirmation-request';
-import { ConfirmationView, ExpiredScreen, OutcomeScreen } from './confirmation-view';
+import { ConfirmationView } from './confirmation-view';
+import { ExpiredScreen, OutcomeScreen } from './status-screens';
 
 /** The car and the watch confirm on their own screens, and the app in a sheet. */
 const ORIGIN_TEXTS: Partial<Record<ActionSource, string>> = {

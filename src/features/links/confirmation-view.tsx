@@ -1,97 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import type { ActionResult, Confirmation } from '../../actions/action';
-import { getCodeMessage, getErrorMessage } from '../../common/error-messages';
-import { getDomainIcon, getTargetEntityIds, presentEntity, type Tone } from '../../entities';
+import { getDomainIcon, getTargetEntityIds, presentEntity } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useEntity, useHome } from '../../runtime/hooks';
-import { Button, IconCircle, navigateBack, Screen, SPACING, Surface, Text } from '../../ui';
+import { navigateBack, Screen, Surface } from '../../ui';
 import { ConfirmationForm, ServerScope } from '../controls';
-
-const SCREEN_TITLE = 'Confirm';
+import { ExpiredScreen, FailureScreen, Hero, OutcomeScreen, ProgressScreen, SCREEN_TITLE } from './status-screens';
 
 type Step = { status: 'asking' | 'sending' | 'expired' } | ActionResult;
-
-interface HeroProps {
-  icon: string;
-  tone: Tone | 'primary';
-  title: string;
-  message?: string;
-  isCompact?: boolean;
-}
-
-function Hero({ icon, tone, title, message, isCompact }: HeroProps): ReactNode {
-  return (
-    <View aria-live="polite" style={styles.hero}>
-      <IconCircle name={icon} tone={tone} size={isCompact ? 72 : 120} />
-      <Text variant="headline" role="heading" isCentered style={styles.title}>
-        {title}
-      </Text>
-      {message && (
-        <Text isSecondary isCentered>
-          {message}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-export interface OutcomeScreenProps extends HeroProps {
-  action?: { label: string; onPress(): void };
-}
-
-export function OutcomeScreen({ action, ...hero }: OutcomeScreenProps): ReactNode {
-  const footer = (
-    <>
-      {action && <Button isLarge {...action} />}
-      <Button isLarge variant={action ? 'neutral' : 'filled'} label="Close" onPress={navigateBack} />
-    </>
-  );
-  return (
-    <Screen title={SCREEN_TITLE} footer={footer}>
-      <Hero {...hero} />
-    </Screen>
-  );
-}
-
-export function ExpiredScreen({ action }: Pick<OutcomeScreenProps, 'action'>): ReactNode {
-  const message = getCodeMessage('confirmationExpired');
-  return (
-    <OutcomeScreen
-      icon="timer-sand-complete"
-      tone="transition"
-      title="Confirmation expired"
-      message={message}
-      action={action}
-    />
-  );
-}
-
-export function FailureScreen({ error, action }: { error: unknown } & Pick<OutcomeScreenProps, 'action'>): ReactNode {
-  return (
-    <OutcomeScreen
-      icon="alert-circle-outline"
-      tone="alert"
-      title="That didn't work"
-      message={getErrorMessage(error)}
-      action={action}
-    />
-  );
-}
-
-export function ProgressScreen({ message }: { message: string }): ReactNode {
-  return (
-    <Screen title={SCREEN_TITLE}>
-      <View style={styles.hero}>
-        <ActivityIndicator size={56} aria-label={message} />
-        <Text isSecondary isCentered style={styles.title}>
-          {message}
-        </Text>
-      </View>
-    </Screen>
-  );
-}
 
 function Question({ confirmation, originText }: { confirmation: Confirmation; originText: string }): ReactNode {
   const { call, description, codeFormat } = confirmation;
@@ -147,25 +63,16 @@ export function ConfirmationView({ confirmation, originText, onRetry }: Confirma
   if (step.status === 'done') return <OutcomeScreen icon="check" tone="secure" title="Done" message={description} />;
   if (step.status === 'failed') return <FailureScreen error={step.error} action={retryAction} />;
   if (step.status === 'expired') return <ExpiredScreen action={retryAction} />;
+  const hasCode = confirmation.codeFormat !== null;
+  const form = (
+    <ConfirmationForm confirmation={confirmation} onConfirm={(code) => void confirm(code)} onCancel={cancel} />
+  );
   return (
-    <Screen title={SCREEN_TITLE} onBack={cancel}>
+    <Screen title={SCREEN_TITLE} onBack={cancel} footer={!hasCode && form}>
       <ServerScope serverId={serverId}>
         <Question confirmation={confirmation} originText={originText} />
       </ServerScope>
-      <Surface isPadded>
-        <ConfirmationForm confirmation={confirmation} onConfirm={(code) => void confirm(code)} onCancel={cancel} />
-      </Surface>
+      {hasCode && <Surface isPadded>{form}</Surface>}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.margin,
-    gap: SPACING.gap,
-  },
-  title: { marginTop: SPACING.gap },
-});

@@ -1,22 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { type Binding, MAX_LABEL_LENGTH, selectBindings } from '../../actions/binding';
+import { type Binding, selectBindings } from '../../actions/binding';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
-import { Button, EmptyState, IconButton, Screen, Section, useOverlays, useTheme } from '../../ui';
-import { BindingRow, useDeleteBinding } from '../bindings';
+import { Button, EmptyState, Screen, Section, useOverlays } from '../../ui';
+import { BindingRow, useDeleteBinding, validateLabel } from '../bindings';
 import { ConnectionBanner, ServerScope } from '../controls';
 import { NfcNotice, useNfcState } from './nfc-notice';
 import { useTagWriter } from './write-sheet';
 
-function validateName(name: string): string | undefined {
-  if (name === '') return 'Enter a name.';
-  return name.length > MAX_LABEL_LENGTH ? `Use at most ${MAX_LABEL_LENGTH} characters.` : undefined;
-}
-
 function TagRow({ tag }: { tag: Binding }): ReactNode {
   const { bindings } = useRuntime();
-  const { colors } = useTheme();
   const { askText, runReportingErrors, showMenu } = useOverlays();
   const deleteBinding = useDeleteBinding();
   const writeTag = useTagWriter();
@@ -25,10 +19,10 @@ function TagRow({ tag }: { tag: Binding }): ReactNode {
   async function renameTag(): Promise<void> {
     const label = await askText({
       title: 'Rename tag',
-      label: 'Name',
+      label: 'Label',
       confirmLabel: 'Rename',
       initialValue: tag.label,
-      validate: validateName,
+      validate: validateLabel,
     });
     if (label) await runReportingErrors(() => bindings.update(tag.id, { label }));
   }
@@ -46,20 +40,7 @@ function TagRow({ tag }: { tag: Binding }): ReactNode {
     ]);
   }
 
-  return (
-    <BindingRow
-      binding={tag}
-      onPress={openEditor}
-      trailing={
-        <IconButton
-          icon="dots-vertical"
-          label={`Options for ${tag.label}`}
-          color={colors.secondaryText}
-          onPress={showOptions}
-        />
-      }
-    />
-  );
+  return <BindingRow binding={tag} onPress={openEditor} onShowOptions={showOptions} />;
 }
 
 function TagList(): ReactNode {

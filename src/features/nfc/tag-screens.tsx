@@ -31,7 +31,6 @@ function TagPreview({ item, draft }: { item: BindingItem; draft: BindingDraft })
 
 const TAG_FORM_PROPS = {
   kind: 'nfcTag',
-  labelName: 'Name',
   renderPreview: (item: BindingItem, draft: BindingDraft) => <TagPreview item={item} draft={draft} />,
 } as const;
 

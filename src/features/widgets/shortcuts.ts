@@ -12,8 +12,7 @@ function createFavouriteShortcut({ connections }: Core, favourite: Binding): Lau
   const connection = connections.find(favourite.serverId);
   if (!connection) return [];
   const entity = connection.entities.getReported(favourite.entityId);
-  const freshness = { isStale: false, updatedAtMs: null };
-  const { id, label, iconCodePoint, hasAction } = presentBinding(favourite, entity, connection.home.get(), freshness);
+  const { id, label, iconCodePoint, hasAction } = presentBinding(favourite, entity, connection.home.get());
   return [{ id, label, iconCodePoint, route: hasAction ? getShortcutRoute(id) : getEntityRoute(favourite) }];
 }
 

@@ -1,30 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Binding } from '../../actions/binding';
 import { useRuntime } from '../../runtime/context';
 import { useSelector } from '../../runtime/hooks';
 import { EmptyState, Screen, useOverlays } from '../../ui';
 import { BindingForm, type SubmitAction } from '../bindings';
-import type { BindingDraft, BindingItem } from '../bindings/service';
+import type { BindingDraft } from '../bindings/service';
 import { ServerScope } from '../controls';
 import { QS_TILE_LIMIT_MESSAGE } from './qs-tile-slots';
 import { WIDGET_BINDING_KINDS, type WidgetBindingKind } from './service';
 import { usePlacement } from './use-placement';
 import { getPlacementAction, WIDGET_KIND_TEXTS } from './widget-kinds';
-import { PreviewBackdrop, WidgetView } from './widget-view';
-
-const PREVIEW_STYLE = { width: '100%', maxWidth: 220 } as const;
-
-function renderPreview(kind: WidgetBindingKind, item: BindingItem): ReactNode {
-  return (
-    <PreviewBackdrop label={`Preview: ${item.label}, ${item.stateText}`}>
-      <View style={PREVIEW_STYLE}>
-        <WidgetView kind={kind} item={{ ...item, noteText: null, status: 'ready', route: null }} />
-      </View>
-    </PreviewBackdrop>
-  );
-}
+import { WidgetPreview } from './widget-view';
 
 function parseKind(kind: unknown): WidgetBindingKind | undefined {
   return WIDGET_BINDING_KINDS.find((candidate) => candidate === kind);
@@ -74,9 +61,8 @@ export function NewWidgetScreen(): ReactNode {
         key={kind}
         title={`New ${WIDGET_KIND_TEXTS[kind].name.toLowerCase()}`}
         kind={kind}
-        labelName="Label"
         submitActions={submitActions}
-        renderPreview={(item) => renderPreview(kind, item)}
+        renderPreview={(item) => <WidgetPreview kind={kind} item={item} />}
       />
     </ServerScope>
   );
@@ -107,13 +93,12 @@ export function EditWidgetScreen(): ReactNode {
         key={saved.id}
         title={WIDGET_KIND_TEXTS[kind].name}
         kind={kind}
-        labelName="Label"
         saved={saved}
         submitActions={[
           createSubmitAction({ label: 'Save' }, save),
           createSubmitAction(getPlacementAction(kind), save, placeBinding),
         ]}
-        renderPreview={(item) => renderPreview(kind, item)}
+        renderPreview={(item) => <WidgetPreview kind={kind} item={item} />}
       />
     </ServerScope>
   );

@@ -3,19 +3,7 @@ import type { ReactNode } from 'react';
 import { type Binding, MAX_QS_TILE_COUNT, selectBindings } from '../../actions/binding';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  ListRow,
-  moveItem,
-  ReorderableRow,
-  Screen,
-  Section,
-  Sheet,
-  useOverlays,
-  useTheme,
-} from '../../ui';
+import { Button, EmptyState, ListRow, moveItem, ReorderableRow, Screen, Section, Sheet, useOverlays } from '../../ui';
 import { BindingRow, useDeleteBinding } from '../bindings';
 import { reorderBindings } from '../bindings/service';
 import { ConnectionBanner, ServerScope } from '../controls';
@@ -26,7 +14,6 @@ import { getPlacementAction, WIDGET_KIND_TEXTS } from './widget-kinds';
 
 function BindingSection({ kind, bindings }: { kind: WidgetBindingKind; bindings: Binding[] }): ReactNode {
   const runtime = useRuntime();
-  const { colors } = useTheme();
   const { showMenu, runReportingErrors } = useOverlays();
   const { placeBinding } = usePlacement();
   const deleteBinding = useDeleteBinding();
@@ -68,14 +55,7 @@ function BindingSection({ kind, bindings }: { kind: WidgetBindingKind; bindings:
             binding={binding}
             warning={hasNoSlot(binding) ? 'Over the limit. Delete another tile to use this one.' : undefined}
             onPress={() => openEditor(binding)}
-            trailing={
-              <IconButton
-                icon="dots-vertical"
-                label={`Options for ${binding.label}`}
-                color={colors.secondaryText}
-                onPress={() => showOptions(binding)}
-              />
-            }
+            onShowOptions={() => showOptions(binding)}
           />
         </ReorderableRow>
       ))}

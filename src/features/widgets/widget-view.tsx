@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { WidgetItem } from '../../platform/widgets';
 import { addAlpha, Icon, RADIUS, SPACING, Text, useTheme } from '../../ui';
+import type { BindingItem } from '../bindings/service';
 import type { WidgetBindingKind } from './service';
 
 export interface WidgetViewProps {
@@ -57,16 +58,18 @@ export function WidgetView({ kind, item }: WidgetViewProps): ReactNode {
   );
 }
 
-/** A stand-in for the home screen behind previews. */
-export function PreviewBackdrop({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const { colors, outline } = useTheme();
+/** The widget or tile that a form describes, on a stand-in for the home screen. */
+export function WidgetPreview({ kind, item }: { kind: WidgetBindingKind; item: BindingItem }): ReactNode {
+  const { colors, outline, hasLargeFont } = useTheme();
   return (
     <View
       accessible
-      aria-label={label}
+      aria-label={`Preview: ${item.label}, ${item.stateText}`}
       style={[styles.backdrop, { backgroundColor: colors.primaryContainer }, outline]}
     >
-      {children}
+      <View style={[styles.preview, hasLargeFont && styles.widePreview]}>
+        <WidgetView kind={kind} item={{ ...item, noteText: null, status: 'ready', route: null }} />
+      </View>
     </View>
   );
 }
@@ -85,4 +88,6 @@ const styles = StyleSheet.create({
   icon: { width: 40, height: 40, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
   backdrop: { padding: SPACING.sectionGap, borderRadius: RADIUS.card, alignItems: 'center' },
+  preview: { width: '100%', maxWidth: 220 },
+  widePreview: { maxWidth: 340 },
 });
