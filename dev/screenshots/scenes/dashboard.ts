@@ -58,14 +58,20 @@ export const scenes: Scene[] = [
     name: 'dashboard-drag',
     async run({ page, capture }) {
       const card = getButton(page, /^Living room Floor lamp/);
-      // The page is busy after its start, and a pause between the press and the first move would be a long press.
-      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-      const bounds = await card.boundingBox();
-      if (!bounds) throw new Error('The card of light.living_room_floor_lamp has no bounds.');
-      await page.mouse.move(bounds.x + 10, bounds.y + 50);
-      await Promise.all([page.mouse.down(), page.mouse.move(bounds.x + 25, bounds.y + 50)]);
-      await page.mouse.move(bounds.x + 120, bounds.y + 50, { steps: 20 });
-      await page.mouse.up();
+      // Waits until the card is stable and takes input.
+      await card.hover();
+      // One task dispatches the whole drag: on a slow machine, the gap between two mouse commands is a long press.
+      await card.evaluate((element) => {
+        const { left, top, width } = element.getBoundingClientRect();
+        const steps = { pointerdown: [0.1], pointermove: [0.25, 0.5, 0.75], pointerup: [0.75] };
+        for (const [type, fractions] of Object.entries(steps)) {
+          for (const fraction of fractions) {
+            const position = { clientX: left + fraction * width, clientY: top + 50 };
+            const mouse = { pointerId: 1, pointerType: 'mouse', buttons: type === 'pointerup' ? 0 : 1 };
+            element.dispatchEvent(new PointerEvent(type, { ...position, ...mouse, bubbles: true }));
+          }
+        }
+      });
       await getButton(page, /^Living room Floor lamp, On · [456]\d %/).waitFor();
       await capture('dashboard-dragged');
     },

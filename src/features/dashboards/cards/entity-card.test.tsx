@@ -2,7 +2,11 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 // Must precede gesture handler, whose native module it mocks.
 import { renderApp } from '../../../../test/support/render-app';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import {
+  createGestureController,
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import { tapCard } from '../../../../test/support/dashboard';
 import { startFakeHub, startPhone } from '../../../../test/support/test-phone';
 import { waitUntil } from '../../../../test/support/wait-until';
@@ -103,6 +107,22 @@ test('the press that ends a drag does not toggle the light', async () => {
   await tapCard(await findCard('Living room Ceiling, On · 80 %'));
 
   expect(screen.getByRole('button', { name: 'Living room Ceiling, On · 80 %' })).toBeOnTheScreen();
+});
+
+test('a finger that moves after a long press changes no level', async () => {
+  const { hub, phone } = await openCards([CEILING_ID]);
+  const card = await findCard('Living room Ceiling, On · 70 %');
+  const touch = createGestureController(`level-${CEILING_ID}`);
+  touch.begin();
+  await fireEvent(card, 'longPress');
+
+  touch.activate();
+  touch.update({ translationX: -40 });
+  touch.end();
+
+  await screen.findByRole('heading', { name: /Ceiling/ });
+  await phone.connection.sendCommand({ type: 'ping' });
+  expect(hub.serviceCalls).toEqual([]);
 });
 
 test('a drag on a cover sends only the final position', async () => {

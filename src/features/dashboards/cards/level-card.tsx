@@ -42,7 +42,7 @@ export function LevelCard(props: CardProps): ReactNode {
   const { locale } = useHome();
   // An active entity that reports no level is drawn full.
   const level = presentation.level ?? (presentation.tone === 'neutral' ? 0 : 100);
-  const { gesture, dragLevel, previewLevel, onLayout, filterPress, setLevel } = useLevelDrag(
+  const { gesture, dragLevel, previewLevel, onLayout, filterPress, filterLongPress, setLevel } = useLevelDrag(
     entity.entityId,
     level,
     !isDisabled,
@@ -61,7 +61,7 @@ export function LevelCard(props: CardProps): ReactNode {
         <CardSurface
           card={card}
           onPress={() => filterPress(card.onPress)}
-          onLongPress={() => filterPress(card.onLongPress)}
+          onLongPress={() => filterLongPress(card.onLongPress)}
           accessibilityActions={isDisabled ? undefined : LEVEL_ACTIONS}
           onAccessibilityAction={stepLevel}
           style={[cardStyles.tile, { backgroundColor: palette.card }]}

@@ -25,6 +25,8 @@ export interface LevelDrag {
   onLayout(event: LayoutChangeEvent): void;
   /** Runs `handlePress`, unless the press is part of a drag. */
   filterPress(handlePress: () => void): void;
+  /** The same for a long press, after which the rest of the touch changes no level. */
+  filterLongPress(handleLongPress: () => void): void;
   /** Sends one level at once. */
   setLevel(level: number): void;
 }
@@ -38,6 +40,7 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
   const currentLevel = useSharedValue(level);
   const startLevel = useSharedValue(0);
   const width = useSharedValue(1);
+  const isLongPressed = useSharedValue(false);
   const suppressedUntilMs = useRef(0);
 
   const throttle = useMemo(
@@ -78,12 +81,17 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
       enabled: isEnabled,
       activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
       failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      onBegin: () => {
+        'worklet';
+        isLongPressed.set(false);
+      },
       onActivate: () => {
         'worklet';
         startLevel.set(currentLevel.get());
       },
       onUpdate: ({ translationX }) => {
         'worklet';
+        if (isLongPressed.get()) return;
         const nextLevel = Math.round(Math.min(100, Math.max(0, startLevel.get() + (100 * translationX) / width.get())));
         if (nextLevel === dragLevel.get()) return;
         dragLevel.set(nextLevel);
@@ -91,20 +99,27 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
       },
       onDeactivate: ({ canceled }) => {
         'worklet';
-        scheduleOnRN(finishDrag, canceled ? null : dragLevel.get());
+        scheduleOnRN(finishDrag, canceled || isLongPressed.get() ? null : dragLevel.get());
       },
     };
-  }, [entityId, isEnabled, device, scheduler, throttle, currentLevel, dragLevel, startLevel, width]);
+  }, [entityId, isEnabled, device, scheduler, throttle, currentLevel, dragLevel, isLongPressed, startLevel, width]);
   const gesture = usePanGesture(gestureConfig);
+
+  function filterPress(handlePress: () => void): void {
+    if (scheduler.getTimeMs() >= suppressedUntilMs.current) handlePress();
+  }
 
   return {
     gesture,
     dragLevel,
     previewLevel,
     onLayout: ({ nativeEvent }) => width.set(nativeEvent.layout.width),
-    filterPress(handlePress) {
-      if (scheduler.getTimeMs() >= suppressedUntilMs.current) handlePress();
-    },
+    filterPress,
+    filterLongPress: (handleLongPress) =>
+      filterPress(() => {
+        isLongPressed.set(true);
+        handleLongPress();
+      }),
     setLevel: throttle.finish,
   };
 }
