@@ -18,13 +18,16 @@ export const MAX_ENTITY_COUNT = 50_000;
 
 /** The states of one hub: live while the socket is open, otherwise as last known. */
 export class EntityStore {
-  /** Emits the id of an entity whose state or prediction changed outside a snapshot. */
+  /** Emits the id of an entity whose state or prediction changed outside a complete snapshot. */
   readonly onEntityChange = new Emitter<string>();
-  /** Emits after a snapshot, and when entities are added or removed. Any state may have changed. */
+  /** Emits after a complete snapshot, and when entities are added or removed. Any state may have changed. */
   readonly onBulkChange = new Emitter();
+  /** Emits the id of an entity that got its first listener, or `all` for `observeAll`. */
+  readonly onObserve = new Emitter<string>();
   private readonly states: CachedMap<StoredState>;
   private readonly predictedStates = new Map<string, EntityState>();
   private readonly emitters = new Map<string, Emitter>();
+  private allObserverCount = 0;
 
   constructor(
     table: CacheTable,
@@ -49,14 +52,32 @@ export class EntityStore {
     return [...this.states.getAll().keys()];
   }
 
+  /** An unobserved sensor's state can be some minutes old (`SensorFilter`). A listener makes it live. */
   subscribe(entityId: string, listener: () => void): Unsubscribe {
     const emitter = this.emitters.get(entityId) ?? new Emitter();
     this.emitters.set(entityId, emitter);
     const unsubscribe = emitter.subscribe(listener);
+    if (emitter.listenerCount === 1) this.onObserve.emit(entityId);
     return () => {
       unsubscribe();
       if (emitter.listenerCount === 0 && this.emitters.get(entityId) === emitter) this.emitters.delete(entityId);
     };
+  }
+
+  /** Keeps every sensor live until the returned function is called, for a screen that reads the whole home. */
+  observeAll(): Unsubscribe {
+    this.allObserverCount += 1;
+    this.onObserve.emit('all');
+    return () => void (this.allObserverCount -= 1);
+  }
+
+  isObserved(entityId: string): boolean {
+    return this.allObserverCount > 0 || this.emitters.has(entityId);
+  }
+
+  /** The entities that have a listener. */
+  getObservedIds(): string[] {
+    return [...this.emitters.keys()];
   }
 
   /** Shows `prediction` until the entity's next change, or until the returned function is called. */
@@ -78,7 +99,7 @@ export class EntityStore {
   replaceStates(snapshot: Record<string, unknown>): void {
     const states = parseSnapshot(snapshot);
     const previousStates = this.states.getLoaded();
-    const changedIds = [...this.emitters.keys()].filter((entityId) => !previousStates.has(entityId));
+    const changedIds = this.getObservedIds().filter((entityId) => !previousStates.has(entityId));
     previousStates.forEach((previous, entityId) => {
       const current = states.get(entityId);
       if (current && isSameState(previous, current)) current.entity = previous.entity;
@@ -91,13 +112,16 @@ export class EntityStore {
   /** Adds or overwrites the states of a partial snapshot. */
   mergeStates(snapshot: Record<string, unknown>): void {
     const changedIds: string[] = [];
+    let hasAddition = false;
     for (const [entityId, state] of parseSnapshot(snapshot)) {
       const previous = this.states.get(entityId);
       if (previous && isSameState(previous, state) && JSON.stringify(previous.a) === JSON.stringify(state.a)) continue;
       this.states.set(entityId, state);
       changedIds.push(entityId);
+      hasAddition ||= !previous;
     }
-    if (changedIds.length > 0) this.notifyBulkChange(changedIds);
+    if (hasAddition) this.notifyBulkChange(changedIds);
+    else for (const entityId of changedIds) this.notifyReport(entityId);
   }
 
   /** Applies a `subscribe_entities` event that follows the snapshot. */
@@ -129,6 +153,11 @@ export class EntityStore {
     if (!state || !isObject(difference)) return;
     applyDifference(state, difference);
     this.states.markChanged(entityId);
+    this.notifyReport(entityId);
+  }
+
+  /** A state that the hub reports ends the entity's prediction. */
+  private notifyReport(entityId: string): void {
     this.predictedStates.delete(entityId);
     this.notifyEntity(entityId);
   }

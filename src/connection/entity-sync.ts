@@ -11,9 +11,15 @@ const SNAPSHOT_TIMEOUT_MS = 60_000;
 export type EntityFilter = 'all' | readonly string[];
 
 export interface EntitySyncOptions {
-  filter: EntityFilter;
-  isHubRunning: boolean;
-  onSnapshot(): void;
+  filter: EntityFilter | 'allButSensors';
+  /** Only an unfiltered snapshot of a running hub removes entities. */
+  isHubRunning?: boolean;
+  onSnapshot?(snapshot: Record<string, unknown>): void;
+}
+
+function getFilterFields(filter: EntitySyncOptions['filter']): object {
+  if (filter === 'all') return {};
+  return filter === 'allButSensors' ? { exclude: { domains: ['sensor'] } } : { entity_ids: filter };
 }
 
 /** Keeps `entities` current until the returned function is called. A failure closes the socket. */
@@ -23,8 +29,8 @@ export function startEntitySync(
   { filter, isHubRunning, onSnapshot }: EntitySyncOptions,
 ): Unsubscribe {
   // The hub reads an empty `entity_ids` as every entity.
-  if (filter !== 'all' && filter.length === 0) {
-    onSnapshot();
+  if (Array.isArray(filter) && filter.length === 0) {
+    onSnapshot?.({});
     return () => undefined;
   }
   let hasSnapshot = false;
@@ -38,7 +44,7 @@ export function startEntitySync(
       return;
     }
     hasSnapshot = true;
-    onSnapshot();
+    onSnapshot?.(snapshot);
   }
 
   function receiveEvent(event: unknown): void {
@@ -47,7 +53,7 @@ export function startEntitySync(
     else if (isObject(event.a)) applySnapshot(event.a);
   }
 
-  const command = { type: 'subscribe_entities', entity_ids: filter === 'all' ? undefined : filter };
+  const command = { type: 'subscribe_entities', ...getFilterFields(filter) };
   const { result, unsubscribe } = socket.subscribe(command, receiveEvent, SNAPSHOT_TIMEOUT_MS);
   result.catch((error: unknown) => socket.close(toAppError(error)));
   return unsubscribe;

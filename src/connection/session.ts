@@ -4,6 +4,7 @@ import { createObservableValue } from '../common/observable-value';
 import { Timer } from '../common/timer';
 import { fetchConfig, fetchCurrentUser } from '../hub/config';
 import type { HubSocket } from '../hub/socket';
+import type { Unsubscribe } from '../platform/core';
 import type { ConnectionContext } from './context';
 import type { EntityStore } from './entity-store';
 import { type EntityFilter, startEntitySync } from './entity-sync';
@@ -11,10 +12,13 @@ import { startHeartbeat } from './heartbeat';
 import type { HomeRegistry } from './home-registry';
 import type { TrustedAddress } from './hub-access';
 import { startRegistrySync } from './registry-sync';
+import { SensorFilter } from './sensor-filter';
 import { REFRESH_MARGIN_MS, type TokenManager } from './token-manager';
 
 const STARTUP_POLL_INTERVAL_MS = 1_000;
 const SNAPSHOT_TIMEOUT_MS = 60_000;
+/** `SensorFilter` repeats the snapshot, and a slower one could hold a pong back until its timeout. */
+const MAX_REPEATABLE_SNAPSHOT_MS = 3_000;
 
 export interface SessionDependencies {
   context: ConnectionContext;
@@ -28,7 +32,7 @@ export interface SessionProgress {
   /** Whether the first snapshot has arrived. */
   isReady: boolean;
   isHubRunning: boolean;
-  /** Whether the store holds the live state of every entity. */
+  /** Whether the store holds every entity, with its live state unless it is an unobserved sensor. */
   hasAllStates: boolean;
   hasLiveRegistry: boolean;
 }
@@ -101,11 +105,24 @@ export class Session {
       // A pong waits behind the snapshot, and then behind the registries, which can take as long again.
       const snapshotDurationMs = context.platform.scheduler.getTimeMs() - startTimeMs;
       if (!this.progress.get().isReady) this.cleanups.add(startHeartbeat(context, socket, snapshotDurationMs));
+      if (hasAllStates && snapshotDurationMs <= MAX_REPEATABLE_SNAPSHOT_MS) this.startSensorFilter(stopEntitySync);
       this.snapshotTimer.cancel();
       this.updateProgress({ isReady: true, hasAllStates });
     };
     const stopEntitySync = startEntitySync(socket, entities, { filter, isHubRunning, onSnapshot });
     this.syncCleanups.add(stopEntitySync);
+  }
+
+  private startSensorFilter(stopEntitySync: Unsubscribe): void {
+    const { context, entities, home } = this.dependencies;
+    const sensorFilter = new SensorFilter({
+      socket: this.socket,
+      entities,
+      home,
+      scheduler: context.platform.scheduler,
+    });
+    sensorFilter.start(stopEntitySync);
+    this.syncCleanups.add(sensorFilter.stop);
   }
 
   private pollUntilRunning(timer: Timer): void {

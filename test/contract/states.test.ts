@@ -82,6 +82,19 @@ describe.each(ROLES)('as %s', (role) => {
     await waitUntil(() => expect(events.slice(1)).toEqual([{ r: [ENTITY_ID] }]));
   });
 
+  it('leaves an excluded domain out of the snapshot and the changes', async () => {
+    const { hub, client } = await startSession(role);
+    const events = await recordSubscription(client, { type: 'subscribe_entities', exclude: { domains: ['sensor'] } });
+
+    await setProbeState(hub, '1', {});
+    await hub.sendRequest('DELETE', STATE_PATH);
+    await hub.callService('switch', 'turn_on', { entity_id: hub.entityIds.switch });
+
+    await waitUntil(() => expect(JSON.stringify(events.slice(1))).toContain(hub.entityIds.switch));
+    const entityIds = events.flatMap(({ a = {}, c = {}, r = [] }) => [...Object.keys({ ...a, ...c }), ...r]);
+    expect(entityIds.filter((entityId) => entityId.startsWith('sensor.'))).toEqual([]);
+  });
+
   it('sends old and new state in state_changed', async () => {
     const { hub, client } = await startSession(role);
     const events = await client.recordEvents('state_changed');

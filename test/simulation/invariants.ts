@@ -1,18 +1,37 @@
 import { MAX_LATENCY_MS } from './network';
 import type { SimulationRun } from './simulation-run';
+import { METER_ID } from './world';
 
 const MAX_CALL_DELAY_MS = 10_000 + MAX_LATENCY_MS;
 
-function expectUiToEqualHub({ world, shownStates }: SimulationRun): void {
-  const { connection, hub } = world;
-  const describeState = ({ entityId, state, attributes }) => [entityId, { state, attributes }];
+function expectStoreToEqualHub({ world: { connection, hub } }: SimulationRun, ignoredId?: string): void {
+  const describeStates = (states) =>
+    Object.fromEntries(
+      states
+        .filter(({ entityId }) => entityId !== ignoredId)
+        .map(({ entityId, state, attributes }) => [entityId, { state, attributes }]),
+    );
   const storedStates = connection.entities.getEntityIds().map((entityId) => connection.entities.get(entityId));
 
-  expect(connection.status.get()).toMatchObject({ isHubStarting: false });
-  expect(Object.fromEntries(storedStates.map(describeState))).toEqual(
-    Object.fromEntries(hub.states.getAll().map(describeState)),
-  );
-  expect([...shownStates]).toEqual([...shownStates.keys()].map((id) => [id, hub.states.get(id)?.state]));
+  expect(describeStates(storedStates)).toEqual(describeStates(hub.states.getAll()));
+}
+
+function expectUiToEqualHub(run: SimulationRun): void {
+  const { world, shownStates } = run;
+
+  expect(world.connection.status.get()).toMatchObject({ isHubStarting: false });
+  expectStoreToEqualHub(run, METER_ID);
+  expect([...shownStates]).toEqual([...shownStates.keys()].map((id) => [id, world.hub.states.get(id)?.state]));
+}
+
+/** The search screen is the first to show the meter. */
+async function expectSearchToEqualHub(run: SimulationRun): Promise<void> {
+  const { clock, connection } = run.world;
+
+  connection.entities.observeAll();
+  await clock.runUntilSettled(connection.sendCommand({ type: 'ping' }));
+
+  expectStoreToEqualHub(run);
 }
 
 function expectEachCallAtMostOnce({ taps, hubCalls }: SimulationRun): void {
@@ -71,6 +90,7 @@ function expectEachAlertOnce({ world, sentAlerts }: SimulationRun): void {
 /** In this order: the later checks stop and restart the process. */
 export const INVARIANTS: ((run: SimulationRun) => void | Promise<void>)[] = [
   expectUiToEqualHub,
+  expectSearchToEqualHub,
   expectEachCallAtMostOnce,
   expectNoLateCall,
   expectNoTokenToUnverifiedHost,

@@ -1,11 +1,12 @@
 import { sendNotification } from '../../dev/fake-hub/mobile-app/notify';
 import type { ActionResult } from '../../src/actions/action';
 import { hasErrorCode } from '../../src/common/app-error';
+import { MAX_UNOBSERVED_CHANGE_COUNT } from '../../src/connection/sensor-filter';
 import { createServiceCall } from '../../src/entities';
 import type { ResourceCounts } from './app-process';
 import { EXTERNAL_URL } from './network';
 import type { Scenario, Step } from './steps';
-import { LIGHT_ID, LOCK_ID, SWITCH_IDS, type World } from './world';
+import { LIGHT_ID, LOCK_ID, METER_ID, SWITCH_IDS, type World } from './world';
 
 /** Longer than the slowest recovery: a snapshot timeout of 60 s, a retry, and the push channel's retry. */
 const RECOVERY_MS = 100_000;
@@ -107,6 +108,10 @@ export class SimulationRun {
       case 'addOrRemoveEntity':
         if (hub.states.get(TRANSIENT_ENTITY_ID)) return hub.states.remove(TRANSIENT_ENTITY_ID);
         return hub.states.set(TRANSIENT_ENTITY_ID, '1', {});
+      case 'changeUnobservedSensor':
+        for (let count = 0; count < MAX_UNOBSERVED_CHANGE_COUNT; count++)
+          hub.states.set(METER_ID, `${this.nextId++}`, {});
+        return;
       case 'sendAlert':
         return this.sendAlert();
       case 'changeNetwork':

@@ -6,6 +6,7 @@ import { LIGHT_ID, LOCK_ID, type NetworkName, SWITCH_IDS } from './world';
 export type ExternalStep =
   | { type: 'changeState'; entityId: string }
   | { type: 'addOrRemoveEntity' }
+  | { type: 'changeUnobservedSensor' }
   | { type: 'sendAlert' }
   | { type: 'changeNetwork'; name: NetworkName }
   | { type: 'closeSockets' }
@@ -42,6 +43,7 @@ type StepFactory<T> = [weight: number, createStep: (random: Random) => T];
 const EXTERNAL_STEPS: StepFactory<ExternalStep>[] = [
   [4, (random) => ({ type: 'changeState', entityId: random.pickItem([LIGHT_ID, LOCK_ID, ...SWITCH_IDS]) })],
   [1, () => ({ type: 'addOrRemoveEntity' })],
+  [2, () => ({ type: 'changeUnobservedSensor' })],
   [4, () => ({ type: 'sendAlert' })],
   [4, (random) => ({ type: 'changeNetwork', name: random.pickItem(Object.keys(FAKE_NETWORKS) as NetworkName[]) })],
   [1, () => ({ type: 'changeNetwork', name: 'otherWifi' })],

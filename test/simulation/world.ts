@@ -15,6 +15,7 @@ import { Random } from './random';
 
 export const LIGHT_ID = 'light.hall';
 export const LOCK_ID = 'lock.door';
+export const METER_ID = 'sensor.meter';
 export const SWITCH_IDS = ['switch.a', 'switch.b', 'switch.c', 'switch.d'];
 
 export type NetworkName = keyof typeof FAKE_NETWORKS;
@@ -32,6 +33,7 @@ function createSmallHome(): FakeHome {
   const entities = [
     createLight('hall', 'Hall', 0),
     createEntity(LOCK_ID, 'Door', 'locked'),
+    createEntity(METER_ID, 'Meter', '0'),
     ...SWITCH_IDS.map((entityId) => createEntity(entityId, entityId, 'off')),
   ];
   return { name: 'Home', floors: [], areas: [], devices: [], entities };

@@ -48,11 +48,15 @@ export function registerStates(hub: Hub): void {
 
   hub.commands.add(
     'subscribe_entities',
-    { entity_ids: z.optional(z.union([entityIdSchema, z.array(entityIdSchema)])) },
+    {
+      entity_ids: z.optional(z.union([entityIdSchema, z.array(entityIdSchema)])),
+      exclude: z.optional(z.object({ domains: z.array(z.string()) })),
+    },
     (message, command) => {
       const entityIds = new Set(toIdList(message.entity_ids));
       const isIncluded = ({ entityId }: { entityId: string }): boolean =>
-        entityIds.size === 0 || entityIds.has(entityId);
+        (entityIds.size === 0 || entityIds.has(entityId)) &&
+        !message.exclude?.domains.some((domain) => entityId.startsWith(`${domain}.`));
       command.addSubscription(
         hub.states.subscribe((change) => {
           if (isIncluded(change)) command.sendEvent(compressChange(change));

@@ -35,6 +35,7 @@ export function createProblemTracker(entities: EntityStore, home: Home): Observa
     get: () => problems,
     subscribe(listener) {
       const subscriptions = [
+        entities.observeAll(),
         entities.onEntityChange.subscribe((entityId) => {
           const previousProblems = problems;
           updateDeviceOf(entityId);

@@ -18,7 +18,7 @@ function useSearchIndex(isIncluded: EntityBrowserProps['isIncluded']): SearchEnt
   const [index, setIndex] = useState(() => createSearchIndex(entities, home.get(), isIncluded));
   useEffect(() => {
     const rebuild = (): void => setIndex(createSearchIndex(entities, home.get(), isIncluded));
-    const subscriptions = [entities.onBulkChange.subscribe(rebuild), home.subscribe(rebuild)];
+    const subscriptions = [entities.observeAll(), entities.onBulkChange.subscribe(rebuild), home.subscribe(rebuild)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [entities, home, isIncluded]);
   return index;
