@@ -1,10 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { formatPercent, getStateTone, type EntityState, type Tone } from '../../../entities';
 import { useHome } from '../../../runtime/hooks';
-import { addAlpha, DURATION_MS, useTheme } from '../../../ui';
+import { addAlpha, useTheme } from '../../../ui';
+import { CardFill, DraggedFill } from './card-fill';
 import { type CardProps, getCardColors } from './card-model';
 import { cardStyles, CardSurface, TileContent } from './card-parts';
 import { useLevelDrag } from './use-level-drag';
@@ -15,21 +15,6 @@ const LEVEL_ACTIONS = [
   { name: 'increment', label: 'Increase' },
   { name: 'decrement', label: 'Decrease' },
 ];
-
-interface LevelFillProps {
-  level: number;
-  dragLevel: SharedValue<number | null>;
-  color: string;
-}
-
-const LevelFill = memo(function LevelFill({ level, dragLevel, color }: LevelFillProps): ReactNode {
-  const scale = useAnimatedStyle(() => {
-    const draggedLevel = dragLevel.get();
-    const duration = draggedLevel === null ? DURATION_MS.change : 0;
-    return { transform: [{ scaleX: withTiming((draggedLevel ?? level) / 100, { duration }) }] };
-  });
-  return <Animated.View style={[StyleSheet.absoluteFill, styles.fill, { backgroundColor: color }, scale]} />;
-});
 
 function getActiveTone(entity: EntityState): Tone {
   return getStateTone(entity, entity.domain === 'cover' || entity.domain === 'valve' ? 'open' : 'on');
@@ -67,8 +52,11 @@ export function LevelCard(props: CardProps): ReactNode {
           style={[cardStyles.tile, { backgroundColor: palette.card }]}
         >
           <View style={[StyleSheet.absoluteFill, { backgroundColor: addAlpha(card.colors.fill, TRACK_OPACITY) }]} />
-          {/* The key keeps a recycled card from animating between two entities' levels. */}
-          <LevelFill key={entity.entityId} level={level} dragLevel={dragLevel} color={card.colors.fill} />
+          {isDragging ? (
+            <DraggedFill level={dragLevel} color={card.colors.fill} />
+          ) : (
+            <CardFill key={entity.entityId} level={level} color={card.colors.fill} />
+          )}
           <TileContent card={card} detail={isDragging ? formatPercent(previewLevel, locale) : presentation.summary} />
         </CardSurface>
       </View>
@@ -76,4 +64,4 @@ export function LevelCard(props: CardProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flexGrow: 1 }, fill: { transformOrigin: 'left' } });
+const styles = StyleSheet.create({ frame: { flexGrow: 1 } });

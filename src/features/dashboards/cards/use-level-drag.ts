@@ -17,9 +17,9 @@ const MOTORISED_DOMAINS = new Set(['cover', 'valve']);
 
 export interface LevelDrag {
   gesture: ReturnType<typeof usePanGesture>;
-  /** The level under the finger, on the UI thread. Null outside a drag. */
-  dragLevel: SharedValue<number | null>;
-  /** The same level for React. */
+  /** The level under the finger, on the UI thread. */
+  dragLevel: SharedValue<number>;
+  /** The same level for React. Null outside a drag. */
   previewLevel: number | null;
   /** The card's width is the distance from 0 to 100. */
   onLayout(event: LayoutChangeEvent): void;
@@ -36,7 +36,7 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
   const { entities } = useConnection();
   const runAction = useRunAction();
   const [previewLevel, setPreviewLevel] = useState<number | null>(null);
-  const dragLevel = useSharedValue<number | null>(null);
+  const dragLevel = useSharedValue(level);
   const currentLevel = useSharedValue(level);
   const startLevel = useSharedValue(0);
   const width = useSharedValue(1);
@@ -53,11 +53,6 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
     [scheduler, entities, entityId, runAction],
   );
   useEffect(() => throttle.cancel, [throttle]);
-  // The fill lets go of the finger's level only now that the predicted level is rendered, so it does not jump back.
-  useEffect(() => {
-    if (previewLevel === null) dragLevel.set(null);
-  }, [previewLevel, dragLevel]);
-
   useEffect(() => currentLevel.set(level), [currentLevel, level]);
 
   // A new config is sent to the native handler and its worklets are copied to the UI thread, so it omits `level`.
@@ -88,6 +83,7 @@ export function useLevelDrag(entityId: string, level: number, isEnabled: boolean
       onActivate: () => {
         'worklet';
         startLevel.set(currentLevel.get());
+        dragLevel.set(currentLevel.get());
       },
       onUpdate: ({ translationX }) => {
         'worklet';
