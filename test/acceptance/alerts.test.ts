@@ -52,7 +52,7 @@ describe.each(['admin', 'member'] as const)('as %s', (role) => {
 
     await getController(phone).sendTestAlert();
 
-    expect(getTrayMessages(phone)).toEqual(['Alerts from your hub reach this phone.']);
+    expect(getTrayMessages(phone)).toEqual(['Alerts from your hub reach this device.']);
   });
 });
 

@@ -106,7 +106,7 @@ describe.each(['admin', 'member'] as const)('as %s', (role) => {
     phone.connection.entities.saveNow();
     await renderApp(phone, '/settings');
 
-    await pressButton(/Addresses, Wi-Fi, sign out$/);
+    await pressButton(/Addresses and account$/);
     await pressButton('Delete server');
     await pressButton('Delete');
 

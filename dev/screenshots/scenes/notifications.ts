@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
       await page.evaluate(() => window.preview.platform.permissions.deniesPrompts.set(false));
       await page.getByRole('button', { name: 'Allow' }).click();
       await page.getByRole('switch', { name: /^Keep alerts/ }).click();
-      await page.getByText('Keep alerts while this phone is offline?').waitFor();
+      await page.getByText('Keep alerts while this device is offline?').waitFor();
       await capture('notifications-settings-question');
 
       await page.getByRole('button', { name: 'Keep alerts' }).click();

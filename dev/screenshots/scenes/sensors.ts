@@ -35,10 +35,9 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, capture } = context;
       await openSensors(context);
-      await page.evaluate(() => window.preview?.platform.permissions.deniesPrompts.set(true));
+      await page.evaluate(() => window.preview.platform.permissions.deniesPrompts.set(true));
       await page.getByRole('radio', { name: 'Background' }).click();
-      await page.getByText('Permission needed').waitFor();
-      await capture('sensors-location-denied');
+      await capture('sensors-location-denied', page.getByText('Permission needed'));
 
       await page.getByRole('switch', { name: /^Steps/ }).click();
       await capture('sensors-steps-denied', page.getByText(/^To share your steps/));
@@ -49,14 +48,12 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, hub, capture } = context;
       await openSensors(context);
-      await page.evaluate(() => window.preview?.platform.location.isSwitchedOn.set(false));
+      await page.evaluate(() => window.preview.platform.location.isSwitchedOn.set(false));
       await page.getByRole('radio', { name: 'Zones only' }).click();
-      await page.getByText('Location is off on this phone').waitFor();
-      await capture('sensors-location-switched-off');
+      await capture('sensors-location-switched-off', page.getByText('Location is off on this device'));
 
       hub.revokeTokens();
-      await page.getByText('Sharing is paused').waitFor();
-      await capture('sensors-signed-out');
+      await capture('sensors-signed-out', page.getByText('Sharing is paused'));
     },
   },
   {

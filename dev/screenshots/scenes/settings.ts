@@ -7,11 +7,13 @@ export const scenes: Scene[] = [
       await navigate('/settings');
       await page.getByRole('heading', { name: 'Settings' }).waitFor();
       await capture('settings');
+      await capture('settings-theme', page.getByRole('radiogroup', { name: 'Theme' }));
       await page.getByRole('switch', { name: /^App lock/ }).click();
       await capture('settings-end', page.getByText('not the official'));
       await navigate('/privacy');
       await page.getByText('The app collects nothing').waitFor();
       await capture('settings-privacy');
+      await capture('settings-privacy-end', page.getByRole('button', { name: 'Review app permissions' }));
       await navigate('/connection-log');
       await page.getByText('Since the app started').waitFor();
       await capture('settings-connection-log');
@@ -56,7 +58,10 @@ export const scenes: Scene[] = [
     isTv: true,
     async run({ page, navigate, capture }) {
       await navigate('/settings');
-      await capture('settings-tv', page.getByText('This TV'));
+      await capture('settings-tv', page.getByText('This device'));
+      await navigate('/alerts');
+      await page.getByRole('switch', { name: /^Alerts/ }).click();
+      await capture('settings-tv-alerts', page.getByText('Listening for alerts'));
     },
   },
 ];

@@ -70,7 +70,7 @@ export function LocationSection({ serverId }: { serverId: string }): ReactNode {
         <Notice
           kind="warning"
           icon="map-marker-off-outline"
-          title="Location is off on this phone"
+          title="Location is off on this device"
           message="Switch it on in Quick Settings to keep your hub up to date."
         />
       )}

@@ -7,8 +7,8 @@ import { Button, Icon, RADIUS, SPACING, Text, useTheme } from '../../ui';
 import type { Alert, ResponseState } from './alert';
 import { AlertImage } from './alert-image';
 import { getImageTarget } from './alert-images';
+import { getAlertTone } from './alert-tone';
 import { InboxCard } from './inbox-card';
-import { getColorTone } from './inbox-items';
 import { type AlertOptions, getPayloadKind, parseActions, parseOptions, removeFormatting } from './payload';
 import { SwipeToDelete } from './swipe-to-delete';
 import { useAlertCommands } from './use-alert-commands';
@@ -53,11 +53,6 @@ function ProgressBar({ current, max }: { current: number; max: number }): ReactN
   );
 }
 
-function getTone({ color, channel }: AlertOptions): Tone | 'primary' {
-  if (color) return getColorTone(color);
-  return channel.importance === 'high' ? 'alert' : 'primary';
-}
-
 /** Returns null for an alert that is only text. */
 function useDetails(alert: Alert, { progress, chronometerTimeMs }: AlertOptions): ReactNode {
   const imageTarget = getImageTarget(useRuntime(), alert);
@@ -96,7 +91,7 @@ export function AlertCard({ alert, caption }: { alert: Alert; caption: string })
     getPayloadKind(alert) === 'alert'
       ? {
           icon: options.iconName ?? 'bell',
-          tone: alert.isCleared ? 'neutral' : getTone(options),
+          tone: alert.isCleared ? 'neutral' : getAlertTone(options),
           title: removeFormatting(alert.title),
           message: removeFormatting(alert.message),
         }

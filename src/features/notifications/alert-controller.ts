@@ -13,7 +13,7 @@ const SESSION_TIMEOUT_MS = 10_000;
 const TEST_ALERT_TIMEOUT_MS = 10_000;
 const TEST_ALERT = {
   title: 'Test alert',
-  message: 'Alerts from your hub reach this phone.',
+  message: 'Alerts from your hub reach this device.',
   data: { tag: 'companion_test', notification_icon: 'mdi:bell-check' },
 };
 

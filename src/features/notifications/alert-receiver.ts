@@ -66,7 +66,7 @@ export class AlertReceiver {
     } catch (error) {
       presenter.showProblem(this.serverId, 'storage', {
         title: "Couldn't save an alert from your home",
-        message: 'Free some storage on this phone.',
+        message: 'Free some storage on this device.',
       });
       throw error;
     }

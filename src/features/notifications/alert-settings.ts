@@ -17,7 +17,7 @@ export const alertSettingsSchema = z.object({
   /** Whether alerts are off because the notification permission was denied or revoked. */
   isPermissionMissing: z.boolean(),
   loadsExternalImages: z.boolean(),
-  /** The answer to "Keep alerts while this phone is offline?", or null before one is given. */
+  /** The answer to "Keep alerts while this device is offline?", or null before one is given. */
   keepsAlerts: z.nullable(z.boolean()),
   /** The entity id under which the hub's logbook holds this phone's missed alerts. */
   pushToken: z.string(),

@@ -1,26 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useRuntime } from '../../runtime/context';
-import { useConnection, useObservable } from '../../runtime/hooks';
-import { ButtonRow, Chip, EmptyState, Screen, Section, SwitchRow, useOverlays } from '../../ui';
+import { useServer } from '../../runtime/hooks';
+import { EmptyState, Screen, Section, SwitchRow, useOverlays } from '../../ui';
 import { ConnectionBanner, ServerScope } from '../controls';
+import { ServerChips } from '../servers';
 import { HealthSection } from './health-section';
-import { useAlertController, useAlertSettings } from './hooks';
+import { useAlertController, useAlertSettings, useEnableAlerts } from './hooks';
 import { NotificationPermissionHint } from './permission-hint';
 import { QueueSection } from './queue-section';
 
 function ServerAlertSettings(): ReactNode {
-  const { notifications, serverRecords } = useRuntime();
-  const serverName = serverRecords.getById(useConnection().serverId)?.name;
+  const serverName = useServer()?.name;
   const controller = useAlertController();
   const settings = useAlertSettings();
+  const enableAlerts = useEnableAlerts();
   const { runReportingErrors } = useOverlays();
-
-  async function setEnabled(isEnabled: boolean): Promise<void> {
-    if (!isEnabled) controller.disable();
-    else if (await controller.enable()) await notifications.requestBatteryExemption();
-  }
-
   return (
     <>
       <ConnectionBanner />
@@ -30,7 +25,7 @@ function ServerAlertSettings(): ReactNode {
           title="Alerts"
           subtitle={`From ${serverName}, also with the app closed`}
           isOn={settings?.isEnabled ?? false}
-          onChange={(isOn) => void runReportingErrors(() => setEnabled(isOn))}
+          onChange={(isOn) => void runReportingErrors(() => (isOn ? enableAlerts() : controller.disable()))}
         />
       </Section>
       {settings?.isPermissionMissing && <NotificationPermissionHint />}
@@ -42,7 +37,7 @@ function ServerAlertSettings(): ReactNode {
             <SwitchRow
               icon="image-outline"
               title="Load pictures from other sites"
-              subtitle="Those sites can see this phone's address"
+              subtitle="Those sites can see this device's address"
               isOn={settings.loadsExternalImages}
               onChange={(isOn) =>
                 void runReportingErrors(() => controller.updateSettings({ loadsExternalImages: isOn }))
@@ -55,39 +50,24 @@ function ServerAlertSettings(): ReactNode {
           icon="bell-sleep"
           satelliteIcons={['doorbell', 'smoke-detector', 'garage', 'water-alert']}
           title="Alerts are off"
-          message="With alerts on, your hub's automations can reach this phone, with no other service in between."
+          message="With alerts on, your hub's automations can reach this device, with no other service in between."
         />
       )}
     </>
   );
 }
 
-/** The `serverId` parameter chooses which server's settings show first. */
+/** Shows the server of the `serverId` parameter, else the selected one. */
 export function AlertsScreen(): ReactNode {
-  const { connections, serverRecords, notifications, log } = useRuntime();
-  const { serverId: requestedId } = useLocalSearchParams<{ serverId?: string }>();
-  const [chosenId, setChosenId] = useState(requestedId);
-  const allConnections = useObservable(connections.all);
-  const selectedConnection = useObservable(connections.selected);
-  const serverId = (allConnections.find((item) => item.serverId === chosenId) ?? selectedConnection)?.serverId;
-  const options = allConnections.map((item) => ({
-    value: item.serverId,
-    label: serverRecords.getById(item.serverId)?.name ?? '',
-  }));
+  const { notifications, log } = useRuntime();
+  const { serverId } = useLocalSearchParams<{ serverId?: string }>();
   useEffect(() => log.catchErrors('Checking the alert permissions', notifications.checkDevice()), [log, notifications]);
-
   return (
-    <Screen title="Alerts">
-      {options.length > 1 && (
-        <ButtonRow>
-          {options.map(({ value, label }) => (
-            <Chip key={value} label={label} isSelected={value === serverId} onPress={() => setChosenId(value)} />
-          ))}
-        </ButtonRow>
-      )}
-      <ServerScope serverId={serverId}>
+    <ServerScope serverId={serverId}>
+      <Screen title="Alerts">
+        <ServerChips />
         <ServerAlertSettings />
-      </ServerScope>
-    </Screen>
+      </Screen>
+    </ServerScope>
   );
 }

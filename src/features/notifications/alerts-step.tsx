@@ -1,23 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../runtime/context';
 import { useServer } from '../../runtime/hooks';
 import { Button, Illustration, ListRow, Notice, Section, SPACING, Text, useOverlays, useTheme } from '../../ui';
-import { ServerScope } from '../controls';
-import { useAlertController, useAlertSettings } from './hooks';
+import { useAlertSettings, useEnableAlerts } from './hooks';
 import { NotificationPermissionHint } from './permission-hint';
 import { QUEUE_EXPLANATION, QUEUE_NEEDS_ADMIN, QUEUE_QUESTION } from './queue-texts';
 import { useQueueChoice } from './use-queue-choice';
 
-export interface AlertsStepProps {
-  serverId: string;
-  onDone(): void;
-}
-
-function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNode {
-  const { notifications, log } = useRuntime();
+/** Registration's last step, for the server in scope. Nothing is requested or created before the user turns alerts on. */
+export function AlertsStep({ onDone }: { onDone(): void }): ReactNode {
   const { isTv } = useTheme();
-  const controller = useAlertController();
+  const enableAlerts = useEnableAlerts();
   const settings = useAlertSettings();
   const isAdmin = useServer()?.userIsAdmin;
   const { runReportingErrors } = useOverlays();
@@ -28,12 +21,7 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
   async function turnOn(answer: boolean): Promise<void> {
     setBusy(true);
     await runReportingErrors(async () => {
-      if (!(await controller.enable())) return;
-      // Some devices have no such dialog. Alerts are on without the exemption, and their settings offer it again.
-      await notifications
-        .requestBatteryExemption()
-        .catch((error: unknown) => log.addError('Requesting the battery exemption', error));
-      if (await choose(answer)) onDone();
+      if ((await enableAlerts()) && (await choose(answer))) onDone();
     });
     setBusy(false);
   }
@@ -62,7 +50,7 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
             icon="tray-arrow-down"
             tone={keepsAlerts === true ? 'primary' : 'neutral'}
             title="Yes, keep them"
-            subtitle="They arrive when this phone is back online"
+            subtitle="They arrive when this device is back online"
             isSelected={keepsAlerts === true}
             isDisabled={isBusy}
             onPress={() => setKeepsAlerts(true)}
@@ -93,15 +81,6 @@ function AlertsStepContent({ onDone }: Pick<AlertsStepProps, 'onDone'>): ReactNo
         <Button label="Not now" variant="text" onPress={onDone} />
       </View>
     </>
-  );
-}
-
-/** The body of registration's last step. Nothing is requested or created before the user turns alerts on. */
-export function AlertsStep({ serverId, onDone }: AlertsStepProps): ReactNode {
-  return (
-    <ServerScope serverId={serverId}>
-      <AlertsStepContent onDone={onDone} />
-    </ServerScope>
   );
 }
 

@@ -33,7 +33,7 @@ test('the test alert reaches a phone whose name the hub transliterates', async (
 
   await getController(phone).sendTestAlert();
 
-  expect(getTrayMessages(phone)).toEqual(['Alerts from your hub reach this phone.']);
+  expect(getTrayMessages(phone)).toEqual(['Alerts from your hub reach this device.']);
 });
 
 test('missed alerts: one that could not be stored is not confirmed, and returns through the queue', async () => {

@@ -56,9 +56,15 @@ function useDeviceChecks(): HealthCheck[] {
   }
 
   const blockedNames = health.blockedChannelNames.join(', ');
+  const batteryCheck = createCheck(
+    'Battery use',
+    'Unrestricted, so alerts arrive while the device sleeps',
+    !health.isBatteryExempt && 'Optimised, so Android delays alerts while the device sleeps',
+    { label: 'Allow', onPress: () => notifications.requestBatteryExemption() },
+  );
   const serviceCheck = createCheck(
     'Background service',
-    'Running, also after a restart of the phone',
+    'Running, also after the device restarts',
     !isServiceRunning && 'Stopped, so alerts arrive only while the app is open',
     { label: 'Start', onPress: () => notifications.checkDevice() },
   );
@@ -67,12 +73,7 @@ function useDeviceChecks(): HealthCheck[] {
       label: 'Open',
       onPress: () => platform.permissions.openSettings(),
     }),
-    createCheck(
-      'Battery use',
-      'Unrestricted, so alerts arrive while the phone sleeps',
-      !health.isBatteryExempt && 'Optimised, so Android delays alerts while the phone sleeps',
-      { label: 'Allow', onPress: () => notifications.requestBatteryExemption() },
-    ),
+    ...(platform.device.info.isTv ? [] : [batteryCheck]),
     ...(isSignedIn ? [serviceCheck] : []),
   ];
 }

@@ -27,6 +27,20 @@ export function useAlertController(): AlertController {
   return useState(() => notifications.getController(serverId))[0];
 }
 
+/** The function asks for the permission and the battery exemption, and resolves with whether alerts are on. */
+export function useEnableAlerts(): () => Promise<boolean> {
+  const { notifications, log } = useRuntime();
+  const controller = useAlertController();
+  return async () => {
+    if (!(await controller.enable())) return false;
+    // Some devices have no such dialog. Alerts are on without the exemption, and their settings offer it again.
+    await notifications
+      .requestBatteryExemption()
+      .catch((error: unknown) => log.addError('Requesting the battery exemption', error));
+    return true;
+  };
+}
+
 /** Subscribes only while the UI is visible, so that the background socket stays quiet. */
 export function usePersistentNotifications(): readonly PersistentNotification[] {
   const connection = useConnection();

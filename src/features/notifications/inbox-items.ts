@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { formatAge, type Tone } from '../../entities';
+import { formatAge } from '../../entities';
 import type { PersistentNotification } from '../../hub/persistent-notifications';
 import { type Alert, compareNewestFirst } from './alert';
 import type { Outage } from './alert-settings';
@@ -8,29 +8,6 @@ export type InboxItem =
   | { type: 'heading'; key: string; title: string }
   | { type: 'alert'; key: string; alert: Alert }
   | { type: 'persistent'; key: string; notification: PersistentNotification };
-
-/** The tone for each 30° of hue, starting at red. */
-const TONES_BY_HUE: Tone[] = [
-  ...(['alert', 'transition', 'on', 'secure', 'secure', 'secure'] as const),
-  ...(['fan', 'cool', 'cool', 'media', 'media', 'media'] as const),
-];
-const TONES_BY_COLOR_NAME = new Map<string, Tone>([
-  ['red', 'alert'],
-  ['yellow', 'on'],
-  ['green', 'secure'],
-  ['cyan', 'fan'],
-  ['blue', 'cool'],
-  ['purple', 'media'],
-]);
-
-/** Maps an alert's `color` to the nearest tone, which has enough contrast in every theme. */
-export function getColorTone(color: string): Tone {
-  if (!color.startsWith('#')) return TONES_BY_COLOR_NAME.get(color) ?? 'neutral';
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
-  if (Math.max(red, green, blue) - Math.min(red, green, blue) < 32) return 'neutral';
-  const hueDegrees = (Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) * 180) / Math.PI;
-  return TONES_BY_HUE[Math.round((hueDegrees + 360) / 30) % TONES_BY_HUE.length] ?? 'neutral';
-}
 
 function getDayStartMs(timeMs: number): number {
   return new Date(timeMs).setHours(0, 0, 0, 0);

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRuntime } from '../../runtime/context';
 import { useConnection } from '../../runtime/hooks';
-import { Button, ButtonRow, IconCircle, Notice, SPACING, Surface, Text, useOverlays } from '../../ui';
+import { Button, ButtonRow, Notice, SPACING, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../controls';
 import { type AlertSettings, getQueueState } from './alert-settings';
 import { useAlertController, useAlertSettings } from './hooks';
+import { InboxCard } from './inbox-card';
 import { formatOutage } from './inbox-items';
 
 export function openAlertSettings(serverId: string): void {
@@ -18,31 +19,22 @@ function OutageCard({ settings, nowMs }: { settings: AlertSettings; nowMs: numbe
   const controller = useAlertController();
   const { runReportingErrors } = useOverlays();
   const hasQueue = getQueueState(settings) === 'ready';
+  const dismiss = (): void => void runReportingErrors(() => controller.updateSettings({ outages: [] }));
   return (
-    <Surface isPadded>
-      <View style={{ flexDirection: 'row', gap: 12 }}>
-        <IconCircle name="bell-alert-outline" tone="transition" />
-        <View style={{ flex: 1, gap: 2 }}>
-          <Text variant="name">You may have missed alerts</Text>
-          <Text isSecondary>This phone was out of reach, and your hub kept no alerts for it:</Text>
-          {settings.outages.map((outage) => (
-            <Text key={outage.startMs} variant="label">
-              {formatOutage(outage, nowMs, locale)}
-            </Text>
-          ))}
-        </View>
-      </View>
-      <ButtonRow>
-        {!hasQueue && (
+    <InboxCard
+      icon="bell-alert-outline"
+      tone="transition"
+      title="You may have missed alerts"
+      message="This device was out of reach, and your hub kept no alerts for it."
+      caption={settings.outages.map((outage) => formatOutage(outage, nowMs, locale)).join('\n')}
+      removal={{ label: 'Dismiss the report of missed alerts', onPress: dismiss }}
+    >
+      {!hasQueue && (
+        <ButtonRow>
           <Button variant="tonal" label="Keep missed alerts" onPress={() => openAlertSettings(settings.serverId)} />
-        )}
-        <Button
-          variant="neutral"
-          label="Dismiss"
-          onPress={() => void runReportingErrors(() => controller.updateSettings({ outages: [] }))}
-        />
-      </ButtonRow>
-    </Surface>
+        </ButtonRow>
+      )}
+    </InboxCard>
   );
 }
 

@@ -41,7 +41,7 @@ export function QueueSection({ settings }: { settings: AlertSettings }): ReactNo
   async function removeQueue(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: 'Remove the automation?',
-      message: 'No phone in your household will get the alerts that it misses.',
+      message: 'No device in your household will get the alerts that it misses.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -56,8 +56,8 @@ export function QueueSection({ settings }: { settings: AlertSettings }): ReactNo
           title="Keep alerts while offline"
           subtitle={
             state === 'ready'
-              ? 'Your hub keeps them in its activity log until this phone is back'
-              : 'Alerts sent while this phone is out of reach are lost'
+              ? 'Your hub keeps them in its activity log until this device is back'
+              : 'Alerts sent while this device is out of reach are lost'
           }
           isOn={settings.keepsAlerts === true}
           isDisabled={isSettingUp}

@@ -1,6 +1,6 @@
 import type { QueueOutcome } from './alert-controller';
 
-export const QUEUE_QUESTION = 'Keep alerts while this phone is offline?';
+export const QUEUE_QUESTION = 'Keep alerts while this device is offline?';
 
 export const QUEUE_EXPLANATION =
   "This adds an automation to your hub. Alerts that you miss then appear in the hub's activity log, " +

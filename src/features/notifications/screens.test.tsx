@@ -6,6 +6,7 @@ import {
   enableAlerts,
   findInTray,
   getAlerts,
+  getController,
   getSettings,
   LEAK_ALERT,
   waitUntilListening,
@@ -13,6 +14,7 @@ import {
 import { startFakeHub, startPhone, TestPhone } from '../../../test/support/test-phone';
 import { advertiseHub, pressButton, submitLogin } from '../../../test/support/onboarding';
 import { waitUntil } from '../../../test/support/wait-until';
+import { getErrorMessage } from '../../common/error-messages';
 
 async function openApp(path: string) {
   const hub = await startFakeHub();
@@ -34,7 +36,7 @@ async function openAlertsStep() {
   await submitLogin({ username: 'admin', password: 'admin' });
   await pressButton('Register');
   await pressButton('Continue');
-  await screen.findByText('Keep alerts while this phone is offline?');
+  await screen.findByText('Keep alerts while this device is offline?');
   return { hub, phone };
 }
 
@@ -140,6 +142,17 @@ test("the inbox lists the hub's persistent notifications, and unsubscribes in th
   );
 });
 
+test("the inbox's report of an outage can be dismissed", async () => {
+  const { phone } = await openApp('/inbox');
+  getController(phone).updateSettings({ outages: [{ startMs: 0, endMs: 600_000 }] });
+  await screen.findByText('You may have missed alerts');
+
+  await pressButton('Dismiss the report of missed alerts');
+
+  expect(screen.queryByText('You may have missed alerts')).toBeNull();
+  expect(getSettings(phone).outages).toEqual([]);
+});
+
 test('the settings fix the battery optimisation', async () => {
   await openApp('/alerts');
   await screen.findByText('Delivery needs attention');
@@ -149,11 +162,49 @@ test('the settings fix the battery optimisation', async () => {
   expect(await screen.findByText('Delivery is healthy')).toBeOnTheScreen();
 });
 
+test('switching alerts on reports no error on a device without the battery dialog', async () => {
+  const phone = await startPhone(await startFakeHub());
+  const error = new Error('No Activity handles the intent.');
+  const request = jest
+    .spyOn(phone.platform.notifications.pushService, 'requestBatteryExemption')
+    .mockRejectedValue(error);
+  await renderApp(phone, '/alerts');
+
+  await userEvent.press(await screen.findByRole('switch', { name: /^Alerts/ }));
+
+  await screen.findByText('Listening for alerts');
+  await waitUntil(() => expect(request).toHaveBeenCalled());
+  expect(screen.queryByText(getErrorMessage(error))).toBeNull();
+});
+
+test('delivery on a TV is healthy without the battery exemption', async () => {
+  const phone = await startPhone(await startFakeHub(), 'admin', { deviceInfo: { isTv: true } });
+  await enableAlerts(phone);
+
+  await renderApp(phone, '/alerts');
+
+  await screen.findByText('Background service');
+  expect(screen.getByText('Delivery is healthy')).toBeOnTheScreen();
+});
+
+test("a server's chip shows the alert settings of that server", async () => {
+  const phone = await startPhone(await startFakeHub());
+  await enableAlerts(phone);
+  phone.runtime.serverRecords.update(phone.serverId, { name: 'Cottage' });
+  await phone.addServer(await startFakeHub());
+  await renderApp(phone, '/alerts');
+  await screen.findByText('Alerts are off');
+
+  await pressButton('Cottage');
+
+  expect(await screen.findByRole('switch', { name: /^Alerts, From Cottage/ })).toBeChecked();
+});
+
 test('the settings ask before they create the queue', async () => {
   const { phone } = await openApp('/alerts');
 
   await userEvent.press(await screen.findByRole('switch', { name: /^Keep alerts while offline/ }));
-  await screen.findByText('Keep alerts while this phone is offline?');
+  await screen.findByText('Keep alerts while this device is offline?');
   expect(getSettings(phone).keepsAlerts).toBeNull();
   await pressButton('Keep alerts');
 

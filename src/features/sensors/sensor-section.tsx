@@ -59,7 +59,7 @@ export function SensorSection({ serverId }: { serverId: string }): ReactNode {
   useEffect(() => sensors.watchStates(), [sensors]);
   return (
     <Section
-      title="Phone sensors"
+      title="Sensors"
       footnote="A change is sent at most every 15 minutes, and the battery level whenever it moves by 5 %. A sensor that you switch off shows as unavailable on your hub."
     >
       {PHONE_SENSORS.map((sensor) => (
@@ -77,4 +77,4 @@ export function SensorSection({ serverId }: { serverId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingHorizontal: SPACING.gap, paddingBottom: SPACING.gap } });
+const styles = StyleSheet.create({ hint: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap } });

@@ -1,11 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../runtime/context';
-import { useConnection, useConnectionStatus, useObservable } from '../../runtime/hooks';
-import { Chip, Notice, Screen, SPACING } from '../../ui';
+import { useConnection, useConnectionStatus } from '../../runtime/hooks';
+import { Notice, Screen } from '../../ui';
 import { ServerScope } from '../controls';
 import { LocationSection } from '../location';
+import { openSignIn, ServerChips } from '../servers';
 import { SensorSection } from './sensor-section';
 
 function SharingNotice(): ReactNode {
@@ -18,10 +17,7 @@ function SharingNotice(): ReactNode {
         icon="account-lock-outline"
         title="Sharing is paused"
         message="Nothing is sent while you are signed out."
-        action={{
-          label: 'Sign in',
-          onPress: () => router.push({ pathname: '/servers/sign-in', params: { serverId } }),
-        }}
+        action={{ label: 'Sign in', onPress: () => openSignIn(serverId) }}
       />
     );
   }
@@ -38,27 +34,11 @@ function SharingNotice(): ReactNode {
   return <Notice icon="shield-lock-outline" title="What you share goes to your hub and nowhere else." />;
 }
 
-/** Each server has its own settings. Renders nothing when there is only one. */
-function ServerChoice(): ReactNode {
-  const servers = useObservable(useRuntime().serverRecords);
-  const { serverId } = useConnection();
-  if (servers.length < 2) return null;
-  return (
-    <View style={styles.servers}>
-      {[...servers]
-        .sort((first, second) => first.position - second.position)
-        .map(({ id, name }) => (
-          <Chip key={id} label={name} isSelected={id === serverId} onPress={() => router.setParams({ serverId: id })} />
-        ))}
-    </View>
-  );
-}
-
 function SensorSettings(): ReactNode {
   const { serverId } = useConnection();
   return (
     <Screen title="Sensors & location">
-      <ServerChoice />
+      <ServerChips />
       <SharingNotice />
       <LocationSection serverId={serverId} />
       <SensorSection serverId={serverId} />
@@ -75,5 +55,3 @@ export function SensorsScreen(): ReactNode {
     </ServerScope>
   );
 }
-
-const styles = StyleSheet.create({ servers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap } });

@@ -2,7 +2,7 @@ import type { Core } from '../../runtime/core';
 import { SensorService } from './phone-sensor-service';
 
 export type { SensorService };
-export { SensorReporter, type SensorStates } from './sensor-reporter';
+export { SensorReporter } from './sensor-reporter';
 export type { SensorDefinition, SensorSetting } from './sensor-setting';
 export { SyncLoop } from './sync-loop';
 

@@ -1,2 +1,4 @@
+export { openSignIn } from './navigation';
 export { RegistrationBanner } from './registration-banner';
+export { ServerChips } from './server-chips';
 export { STATUS_LABELS } from './status-label';

@@ -90,7 +90,11 @@ function NameStep({ signIn, onRegistered }: { signIn: SignIn; onRegistered(serve
   const footer = <Button isLarge label="Register" isBusy={formState.isSubmitting} onPress={() => void submit()} />;
   return (
     <StepScreen step="Name" footer={footer}>
-      <Section title="What should your hub call it?" isPadded>
+      <Section
+        title="What should your hub call it?"
+        footnote="Your hub gets this name, the model, and the Android and app versions."
+        isPadded
+      >
         <FormField
           control={control}
           name="deviceName"
@@ -103,11 +107,11 @@ function NameStep({ signIn, onRegistered }: { signIn: SignIn; onRegistered(serve
       {failureMessage && (
         <Notice kind="error" icon="alert-circle-outline" title="Couldn't register" message={failureMessage} />
       )}
-      <Section title="You choose next" footnote="Your hub gets this name, the model, and the Android and app versions.">
+      <Section title="You choose next">
         {!platform.device.info.isTv && (
           <>
             <ListRow icon="map-marker-off-outline" title="Location" subtitle="Off until you turn it on" />
-            <ListRow icon="battery-off-outline" title="Phone sensors" subtitle="Off until you turn them on" />
+            <ListRow icon="battery-off-outline" title="Sensors" subtitle="Off until you turn them on" />
           </>
         )}
         <ListRow icon="bell-outline" title="Alerts" subtitle="Leaks, doorbells and whatever your hub sends" />
@@ -144,7 +148,7 @@ function ChoiceSteps({ server }: { server: Server }): ReactNode {
   }
   return (
     <StepScreen step="Alerts">
-      <AlertsStep serverId={server.id} onDone={() => setStep('finished')} />
+      <AlertsStep onDone={() => setStep('finished')} />
     </StepScreen>
   );
 }

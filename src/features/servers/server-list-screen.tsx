@@ -11,6 +11,7 @@ import {
   FocusScopeProvider,
   IconButton,
   ListRow,
+  RowActions,
   Screen,
   Section,
   SPACING,
@@ -26,7 +27,6 @@ function AddServerButton(): ReactNode {
 
 function NoServerPage(): ReactNode {
   const { colors } = useTheme();
-  const { isTv } = useRuntime().platform.device.info;
   const insets = useSafeAreaInsets();
   return (
     <View style={{ flex: 1, backgroundColor: colors.page, paddingTop: insets.top, paddingBottom: insets.bottom }}>
@@ -36,7 +36,7 @@ function NoServerPage(): ReactNode {
           satelliteIcons={['lightbulb', 'fire', 'lock', 'roller-shade']}
           size={280}
           title="No hub connected"
-          message={`Connect to your Home Assistant to control your home from this ${isTv ? 'TV' : 'phone'}.`}
+          message="Connect to your Home Assistant to control your home from this device."
         />
       </ScrollView>
       <View style={styles.footer}>
@@ -51,6 +51,7 @@ function NoServerPage(): ReactNode {
 function ServerRow({ isSelected }: { isSelected: boolean }): ReactNode {
   const { servers } = useRuntime();
   const { runReportingErrors } = useOverlays();
+  const { hasLargeFont } = useTheme();
   const server = useServer();
   const status = useConnectionStatus();
   if (!server) return null;
@@ -59,22 +60,26 @@ function ServerRow({ isSelected }: { isSelected: boolean }): ReactNode {
     if (await runReportingErrors(() => servers.selectServer(serverId))) resetNavigation('/');
   }
 
+  const openSettings = (): void => router.push(`/servers/${server.id}`);
   return (
-    <ListRow
-      icon={isOnline(status) ? 'home' : 'home-alert-outline'}
-      tone={isOnline(status) ? 'primary' : 'transition'}
-      title={server.name}
-      subtitle={[STATUS_LABELS[status.state], server.userName].filter(Boolean).join(' · ')}
-      isSelected={isSelected}
-      onPress={() => void switchServer(server.id)}
-      trailing={
-        <IconButton
-          icon="cog-outline"
-          label={`Settings of ${server.name}`}
-          onPress={() => router.push(`/servers/${server.id}`)}
-        />
-      }
-    />
+    <>
+      <ListRow
+        icon={isOnline(status) ? 'home' : 'home-alert-outline'}
+        tone={isOnline(status) ? 'primary' : 'transition'}
+        title={server.name}
+        subtitle={[STATUS_LABELS[status.state], server.userName].filter(Boolean).join(' · ')}
+        isSelected={isSelected}
+        onPress={() => void switchServer(server.id)}
+        trailing={
+          !hasLargeFont && <IconButton icon="cog-outline" label={`Settings of ${server.name}`} onPress={openSettings} />
+        }
+      />
+      {hasLargeFont && (
+        <RowActions name={server.name}>
+          <Button variant="neutral" label="Settings" onPress={openSettings} />
+        </RowActions>
+      )}
+    </>
   );
 }
 

@@ -167,6 +167,25 @@ describe('server settings', () => {
     await waitUntil(() => expect(phone.connection.access.getServer().homeSsids).toEqual(['Home Wi-Fi']));
   });
 
+  test('without a cloud URL, the cloud relay has a reason and no switch', async () => {
+    await openServerSettings();
+
+    expect(screen.getByText(/^Needs remote access/)).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: /^Cloud relay/ })).toBeNull();
+  });
+
+  test('the cloud relay can be switched off', async () => {
+    const hub = await startFakeHub();
+    hub.core.cloud.remoteUiUrl = 'https://cloud.example.com';
+    const phone = await startPhone(hub);
+    await renderApp(phone, `/servers/${phone.serverId}`);
+
+    await userEvent.press(await screen.findByRole('switch', { name: /^Cloud relay/, checked: true }));
+    await pressButton('Save');
+
+    await waitUntil(() => expect(phone.connection.access.getServer().isCloudEnabled).toBe(false));
+  });
+
   test('a new device name reaches the hub', async () => {
     const { hub } = await openServerSettings();
 

@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../common/error-messages';
 import type { Server } from '../../connection/server';
 import { useRuntime } from '../../runtime/context';
 import { useConnectionStatus } from '../../runtime/hooks';
-import { Button, FormField, Screen, Section, SwitchRow, useDiscardGuard, useOverlays } from '../../ui';
+import { Button, FormField, ListRow, Screen, Section, SwitchRow, useDiscardGuard, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../controls';
 import { AccountSection } from './account-section';
 import { HeaderRows } from './header-rows';
@@ -28,6 +28,22 @@ function toFormValues(settings: ServerSettings): ServerFormValues {
 function getUrlHint(text: string, urlKind: UrlKind, defaultHint: string): string {
   const url = parseHubUrl(text, urlKind);
   return url.isValid && url.origins[0] !== text ? `Saves as ${url.origins[0]}` : defaultHint;
+}
+
+interface CloudRelayRowProps {
+  cloudUrl: string | null;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** Without a cloud URL it is a plain row, because a disabled switch would dim the reason. */
+function CloudRelayRow({ cloudUrl, isOn, onChange }: CloudRelayRowProps): ReactNode {
+  const subtitle = cloudUrl ?? 'Needs remote access through Home Assistant Cloud on your hub';
+  return cloudUrl || isOn ? (
+    <SwitchRow icon="cloud-outline" title="Cloud relay" subtitle={subtitle} isOn={isOn} onChange={onChange} />
+  ) : (
+    <ListRow icon="cloud-off-outline" title="Cloud relay" subtitle={subtitle} />
+  );
 }
 
 export function ServerSettingsForm({
@@ -98,14 +114,7 @@ export function ServerSettingsForm({
           control={control}
           name="isCloudEnabled"
           render={({ field }) => (
-            <SwitchRow
-              icon="cloud-outline"
-              title="Cloud relay"
-              subtitle={server.cloudUrl ?? 'Needs remote access through Home Assistant Cloud on your hub'}
-              isOn={field.value}
-              isDisabled={!server.cloudUrl && !field.value}
-              onChange={field.onChange}
-            />
+            <CloudRelayRow cloudUrl={server.cloudUrl} isOn={field.value} onChange={field.onChange} />
           )}
         />
       </Section>

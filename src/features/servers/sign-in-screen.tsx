@@ -35,11 +35,11 @@ function DuplicateServerPage({ server, target }: { server: Server; target: HubTa
     </>
   );
   return (
-    <Screen title="Add server" footer={footer}>
+    <Screen title="Add server" subtitle={address.url} footer={footer}>
       <EmptyState
         icon="home-plus-outline"
         title="Already added"
-        message={`${address.url} is the same hub as “${server.name}”. You can save it as that server's ${urlKind} URL.`}
+        message={`This is the same hub as “${server.name}”. You can save this address as its ${urlKind} URL.`}
       />
     </Screen>
   );

@@ -3,22 +3,7 @@ import { BackHandler, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../runtime/context';
 import { useObservable } from '../../runtime/hooks';
 import { EmptyState, SheetDeferralContext, useTheme } from '../../ui';
-
-/** Applies the settings that belong to the Activity's window, which can be recreated while the process lives. */
-function useWindowSettings(): void {
-  const { platform, settings, log } = useRuntime();
-  const { isAppLockEnabled, isScreenKeptOn } = useObservable(settings.deviceSettings);
-
-  useEffect(() => {
-    log.catchErrors('Setting the Recents preview', platform.settings.setRecentsPreviewHidden(isAppLockEnabled));
-  }, [platform, log, isAppLockEnabled]);
-
-  useEffect(() => {
-    if (!isScreenKeptOn) return;
-    log.catchErrors('Keeping the screen on', platform.settings.setKeepScreenOn(true));
-    return () => log.catchErrors('Releasing the screen', platform.settings.setKeepScreenOn(false));
-  }, [platform, log, isScreenKeptOn]);
-}
+import { useWindowSettings } from './use-window-settings';
 
 function LockScreen(): ReactNode {
   const { platform, settings, log } = useRuntime();

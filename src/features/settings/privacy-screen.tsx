@@ -36,6 +36,12 @@ const TOPICS: { title: string; rows: Pick<ListRowProps, 'icon' | 'tone' | 'title
         subtitle: 'Only those that you turn on. Zones only sends zone names, never coordinates.',
       },
       {
+        icon: 'tray-arrow-down',
+        tone: 'cool',
+        title: 'Missed alerts',
+        subtitle: "Only if you keep them. Everyone in your household can read them in the hub's activity log.",
+      },
+      {
         icon: 'microphone-outline',
         tone: 'cool',
         title: 'Your voice',
@@ -51,7 +57,7 @@ const TOPICS: { title: string; rows: Pick<ListRowProps, 'icon' | 'tone' | 'title
         tone: 'transition',
         title: 'Google Play services',
         subtitle:
-          "They supply your location and detect zones. They also carry your favourites and commands to and from a watch, through Google's servers when it is out of Bluetooth range.",
+          'They supply your location and detect zones. They also carry your favourites and commands to and from a nearby watch.',
       },
       {
         icon: 'cloud-outline',
@@ -62,7 +68,7 @@ const TOPICS: { title: string; rows: Pick<ListRowProps, 'icon' | 'tone' | 'title
       {
         icon: 'assistant',
         tone: 'transition',
-        title: "Your phone's assistant and Android Auto",
+        title: 'Your voice assistant and Android Auto',
         subtitle: 'They handle what you say to them and what they show, under their own terms.',
       },
       {

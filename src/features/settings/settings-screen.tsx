@@ -27,7 +27,7 @@ function ServerSection(): ReactNode {
         icon={isOnline(status) ? 'home' : 'home-alert-outline'}
         tone={isOnline(status) ? 'primary' : 'transition'}
         title={server.name}
-        subtitle={`${STATUS_LABELS[status.state]} · Addresses, Wi-Fi, sign out`}
+        subtitle={`${STATUS_LABELS[status.state]} · ${server.authState === 'signedIn' ? 'Addresses and account' : 'Sign in again'}`}
       />
       <LinkRow
         path="/servers"
@@ -65,7 +65,7 @@ export function SettingsScreen(): ReactNode {
         />
         <LinkRow path="/alerts" icon="bell-outline" tone="heat" title="Alerts" subtitle="Delivery and missed alerts" />
       </Section>
-      <Section title={isTv ? 'This TV' : 'This phone'}>
+      <Section title="This device">
         {!isTv && (
           <>
             <LinkRow

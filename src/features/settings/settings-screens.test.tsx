@@ -43,7 +43,7 @@ test('Keep screen on reaches the device', async () => {
 test('a TV has no widgets, tags, sensors or app lock', async () => {
   await openScreen('/settings', true);
 
-  await screen.findByText('This TV');
+  await screen.findByText('This device');
 
   expect(screen.queryAllByText(/^(Widgets & tiles|NFC tags|Sensors & location|App lock)$/)).toEqual([]);
 });

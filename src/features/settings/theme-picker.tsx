@@ -73,7 +73,7 @@ export function ThemePicker(): ReactNode {
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: SPACING.gap, padding: SPACING.margin, paddingTop: 10, paddingBottom: 8 },
-  option: { flex: 1, maxWidth: 120, gap: 6, borderRadius: RADIUS.field },
+  option: { flex: 1, gap: 6, borderRadius: RADIUS.field },
   preview: { height: 100, flexDirection: 'row', borderWidth: 2, borderRadius: RADIUS.field, overflow: 'hidden' },
   column: { flex: 1, paddingVertical: 8, gap: 4 },
   start: { paddingStart: 6, paddingEnd: 2 },

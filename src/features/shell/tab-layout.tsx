@@ -59,9 +59,12 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactNode 
   const borderWidth = isHighContrast ? 2 : 0;
   const shape = hasRail
     ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left, borderEndWidth: borderWidth }]
-    : [styles.bar, { paddingBottom: insets.bottom, borderTopWidth: borderWidth }];
+    : [styles.bar, { borderTopWidth: borderWidth }];
   return (
-    <View role="tablist" style={[shape, { backgroundColor: colors.card, borderColor: colors.text }]}>
+    <View
+      role="tablist"
+      style={[shape, { paddingBottom: insets.bottom, backgroundColor: colors.card, borderColor: colors.text }]}
+    >
       {state.routes.map((route, index) => {
         const tab = TABS.find(({ name }) => name === route.name);
         const badgeCount = route.name === 'inbox' ? unreadCount : 0;
@@ -105,9 +108,10 @@ export function TabLayout(): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: 4 },
   rail: { justifyContent: 'center' },
-  tab: { alignItems: 'center', paddingVertical: 10, gap: 4, borderRadius: RADIUS.field },
-  railTab: { minWidth: 96 },
-  barTab: { flexGrow: 1 },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 4, borderRadius: RADIUS.field },
+  // It shrinks, so that five tabs fit on a phone in landscape.
+  railTab: { minWidth: 96, height: 72, flexShrink: 1 },
+  barTab: { flexGrow: 1, paddingVertical: 10 },
   indicator: { width: 60, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
+import type { TextFile } from '../../../platform/settings';
 import { useRuntime } from '../../../runtime/context';
 import { EmptyState, ListRow, Notice, type NoticeProps, Screen, Section, useOverlays } from '../../../ui';
 import { type Backup, MAX_BACKUP_BYTE_COUNT, readBackup } from './backup-file';
-import type { TextFile } from '../../../platform/settings';
 import { ImportPreview } from './import-preview';
 
 const IMPORTED_NOTICE: NoticeProps = {
   kind: 'success',
   icon: 'check-circle-outline',
   title: 'Backup imported',
-  message: 'Tags work at once. On a new phone, place your widgets and tiles again from Widgets & tiles.',
+  message: 'Tags work at once. On a new device, place your widgets and tiles again from Widgets & tiles.',
 };
 
 function createErrorNotice(title: string, message: string): NoticeProps {
