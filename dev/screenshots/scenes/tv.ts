@@ -5,13 +5,19 @@ import { revokeSession, waitForSkeleton } from '../steps';
 
 const ENTITY_IDS = ['light.living_room_ceiling', 'lock.front_door', 'switch.coffee_maker', 'cover.garage_door'];
 
+function waitForAreas(page: Page): Promise<void> {
+  return page.getByRole('heading', { name: 'Areas' }).waitFor();
+}
+
+/** Waits until the page is on Home, and reloads it so that the first favourite takes the focus. */
 async function addFavourites(page: Page): Promise<void> {
+  await waitForAreas(page);
   await page.evaluate((entityIds) => {
     const { connections, favourites } = window.preview.runtime;
     for (const { serverId } of connections.all.get()) for (const id of entityIds) favourites.add(serverId, id);
   }, ENTITY_IDS);
   await page.reload();
-  await page.getByRole('heading', { name: 'Areas' }).waitFor();
+  await waitForAreas(page);
 }
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -27,7 +33,7 @@ export const scenes: Scene[] = [
     name: 'tv-home',
     isTv: true,
     async run({ page, hub, capture }) {
-      await page.getByRole('heading', { name: 'Areas' }).waitFor();
+      await waitForAreas(page);
       await capture('tv-home-no-favourites');
       await addFavourites(page);
       await capture('tv-home');
@@ -67,7 +73,7 @@ export const scenes: Scene[] = [
     name: 'tv-empty',
     isTv: true,
     async run({ page, hub, navigate, capture }) {
-      await page.getByRole('heading', { name: 'Areas' }).waitFor();
+      await waitForAreas(page);
       for (const { entityId } of hub.core.states.getAll()) hub.removeEntity(entityId);
       await capture('tv-empty-no-devices', page.getByText('No devices yet'));
       await navigate('/area?sectionId=area/attic');
