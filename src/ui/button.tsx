@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { type ColorPair, DISABLED_STYLE, MIN_TARGET_SIZE, type Palette, RADIUS } from './tokens';
+import { type ColorPair, DISABLED_STYLE, MIN_TARGET_SIZE, type Palette, RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
+
+const LARGE_BUTTON_HEIGHT = 56;
 
 export type ButtonVariant = 'filled' | 'tonal' | 'neutral' | 'text' | 'danger';
 
@@ -71,6 +73,13 @@ export function Button({
   );
 }
 
+/** Makes the buttons of a `ButtonRow` share its width. */
+export const EQUAL_BUTTON_STYLE = { flexGrow: 1, flexBasis: 130 } as const;
+
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.buttonRow}>{children}</View>;
+}
+
 export interface IconButtonProps {
   icon: string;
   label: string;
@@ -113,13 +122,15 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 20,
     paddingVertical: 8,
-    borderRadius: RADIUS.pill,
+    // A pill for one line, and a rounded rectangle for a label that wraps.
+    borderRadius: LARGE_BUTTON_HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
   },
-  large: { minHeight: 56 },
+  large: { minHeight: LARGE_BUTTON_HEIGHT },
   label: { flexShrink: 1 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   iconButton: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
 });

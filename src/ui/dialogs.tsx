@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from './button';
+import { Button, ButtonRow, EQUAL_BUTTON_STYLE } from './button';
 import { ListRow, type ListRowProps } from './list';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
-import { SPACING } from './tokens';
 
 export interface ConfirmOptions {
   title: string;
@@ -13,13 +11,6 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-}
-
-/** Makes the buttons of a `ButtonRow` share its width. */
-export const EQUAL_BUTTON_STYLE = { flexGrow: 1, flexBasis: 130 } as const;
-
-export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.buttonRow}>{children}</View>;
 }
 
 export function ConfirmSheet({
@@ -52,7 +43,6 @@ export interface PromptOptions {
   label: string;
   confirmLabel: string;
   initialValue?: string;
-  isSecret?: boolean;
   /** Receives the trimmed text, and returns a message when it is not acceptable. */
   validate?(value: string): string | undefined;
 }
@@ -64,7 +54,7 @@ export function PromptSheet({
   options: PromptOptions;
   onClose(value?: string): void;
 }): ReactNode {
-  const { title, label, confirmLabel, initialValue = '', isSecret, validate } = options;
+  const { title, label, confirmLabel, initialValue = '', validate } = options;
   const [value, setValue] = useState(initialValue);
   const [error, setError] = useState<string>();
 
@@ -81,7 +71,6 @@ export function PromptSheet({
         label={label}
         value={value}
         error={error}
-        secureTextEntry={isSecret}
         onChangeText={(text) => {
           setValue(text);
           setError(undefined);
@@ -113,7 +102,3 @@ export function MenuSheet({ title, items, onClose }: { title: string; items: Men
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-});

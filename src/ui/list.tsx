@@ -93,7 +93,6 @@ function getRowLabel({ title, subtitle }: RowContentProps): string {
 
 export interface ListRowProps extends RowContentProps {
   onPress?(): void;
-  onLongPress?(): void;
   /** Controls or text at the end of the row, outside its own touch target. */
   trailing?: ReactNode;
   /** Shows that the row opens another screen. */
@@ -105,7 +104,6 @@ export interface ListRowProps extends RowContentProps {
 
 export function ListRow({
   onPress,
-  onLongPress,
   trailing,
   hasChevron,
   isSelected,
@@ -129,7 +127,6 @@ export function ListRow({
           aria-checked={isSelected}
           disabled={isDisabled}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           style={[styles.row, styles.fill, isDisabled && styles.disabled]}
         >
           {body}

@@ -9,7 +9,8 @@ import {
   PromptSheet,
 } from './dialogs';
 import type { Action } from './notice';
-import { Snackbar } from './snackbar';
+import { SnackbarHost, SnackbarStoreContext } from './snackbar-host';
+import { SnackbarStore } from './snackbar-store';
 
 /** Sheets and snackbars that any component can open. The object keeps its identity. */
 export interface Overlays {
@@ -28,15 +29,9 @@ interface OpenSheet {
   content: ReactNode;
 }
 
-interface OpenSnackbar {
-  key: number;
-  message: string;
-  action?: Action;
-}
-
 function createOverlays(
   updateSheets: (update: (sheets: OpenSheet[]) => OpenSheet[]) => void,
-  setSnackbar: (snackbar: OpenSnackbar) => void,
+  snackbarStore: SnackbarStore,
 ): Overlays {
   let nextKey = 0;
 
@@ -51,11 +46,9 @@ function createOverlays(
     });
   }
 
-  const showSnackbar = (message: string, action?: Action): void => setSnackbar({ key: nextKey++, message, action });
-
   return {
     showSheet,
-    showSnackbar,
+    showSnackbar: (message, action) => snackbarStore.show(message, action),
     askConfirmation: async (options) =>
       (await showSheet<true>((close) => <ConfirmSheet options={options} onClose={close} />)) ?? false,
     askText: (options) => showSheet<string>((close) => <PromptSheet options={options} onClose={close} />),
@@ -65,7 +58,7 @@ function createOverlays(
         await operation();
         return true;
       } catch (error) {
-        showSnackbar(getErrorMessage(error));
+        snackbarStore.show(getErrorMessage(error));
         return false;
       }
     },
@@ -76,22 +69,17 @@ const OverlayContext = createContext<Overlays | null>(null);
 
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [sheets, updateSheets] = useState<OpenSheet[]>([]);
-  const [snackbar, setSnackbar] = useState<OpenSnackbar | null>(null);
-  const [overlays] = useState(() => createOverlays(updateSheets, setSnackbar));
+  const [snackbarStore] = useState(() => new SnackbarStore());
+  const [overlays] = useState(() => createOverlays(updateSheets, snackbarStore));
   return (
     <OverlayContext value={overlays}>
-      {children}
-      {sheets.map(({ key, content }) => (
-        <Fragment key={key}>{content}</Fragment>
-      ))}
-      {snackbar && (
-        <Snackbar
-          key={snackbar.key}
-          message={snackbar.message}
-          action={snackbar.action}
-          onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-        />
-      )}
+      <SnackbarStoreContext value={snackbarStore}>
+        {children}
+        {sheets.map(({ key, content }) => (
+          <Fragment key={key}>{content}</Fragment>
+        ))}
+        <SnackbarHost />
+      </SnackbarStoreContext>
     </OverlayContext>
   );
 }

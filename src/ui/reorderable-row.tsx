@@ -1,9 +1,7 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton } from './button';
+import { createMoveItems, DragHandle } from './drag-handle';
 import { useOverlays } from './overlays';
 import { useTheme } from './theme';
 import { RADIUS } from './tokens';
@@ -27,80 +25,34 @@ export function ReorderableRow({ name, index, itemCount, onMove, children }: Reo
   const { colors } = useTheme();
   const { showMenu } = useOverlays();
   const [rowHeight, setRowHeight] = useState(60);
-  const offset = useSharedValue(0);
+  const translationY = useSharedValue(0);
+  const moveTo = (toIndex: number): void => onMove(index, toIndex);
 
-  /** True until the frame after a drag, since the release that ends it can also press the handle. */
-  const isDraggingRef = useRef(false);
-
-  function startDrag(): void {
-    isDraggingRef.current = true;
+  function endDrag(offsetY: number, isCancelled: boolean): void {
+    const toIndex = Math.max(0, Math.min(itemCount - 1, index + Math.round(offsetY / rowHeight)));
+    if (!isCancelled && toIndex !== index) moveTo(toIndex);
   }
-
-  function endDrag(translationY: number, isCancelled: boolean): void {
-    requestAnimationFrame(() => {
-      isDraggingRef.current = false;
-    });
-    const toIndex = Math.max(0, Math.min(itemCount - 1, index + Math.round(translationY / rowHeight)));
-    if (!isCancelled && toIndex !== index) onMove(index, toIndex);
-  }
-
-  const drag = usePanGesture({
-    testID: `drag-${name}`,
-    activeOffsetY: [-4, 4],
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(startDrag);
-    },
-    onUpdate: ({ translationY }) => {
-      'worklet';
-      offset.set(translationY);
-    },
-    onDeactivate: ({ translationY, canceled }) => {
-      'worklet';
-      offset.set(0);
-      scheduleOnRN(endDrag, translationY, canceled);
-    },
-  });
 
   const dragStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: offset.get() }],
-    zIndex: offset.get() === 0 ? 0 : 1,
-    backgroundColor: offset.get() === 0 ? 'transparent' : colors.raised,
+    transform: [{ translateY: translationY.get() }],
+    zIndex: translationY.get() === 0 ? 0 : 1,
+    backgroundColor: translationY.get() === 0 ? 'transparent' : colors.raised,
   }));
 
-  function showMoves(): void {
-    if (isDraggingRef.current) return;
-    const isFirst = index === 0;
-    const isLast = index === itemCount - 1;
-    showMenu(name, [
-      { title: 'Move to top', icon: 'arrow-collapse-up', isDisabled: isFirst, onPress: () => onMove(index, 0) },
-      { title: 'Move up', icon: 'arrow-up', isDisabled: isFirst, onPress: () => onMove(index, index - 1) },
-      { title: 'Move down', icon: 'arrow-down', isDisabled: isLast, onPress: () => onMove(index, index + 1) },
-      {
-        title: 'Move to bottom',
-        icon: 'arrow-collapse-down',
-        isDisabled: isLast,
-        onPress: () => onMove(index, itemCount - 1),
-      },
-    ]);
-  }
-
   return (
-    <Animated.View
-      onLayout={(event) => setRowHeight(event.nativeEvent.layout.height)}
-      style={[{ flexDirection: 'row', alignItems: 'center', paddingEnd: 4, borderRadius: RADIUS.field }, dragStyle]}
-    >
-      <View style={{ flex: 1 }}>{children}</View>
-      <GestureDetector gesture={drag}>
-        <View collapsable={false}>
-          <IconButton
-            icon="drag-horizontal-variant"
-            label={`Move ${name}`}
-            color={colors.secondaryText}
-            onPress={showMoves}
-          />
-        </View>
-      </GestureDetector>
+    <Animated.View onLayout={(event) => setRowHeight(event.nativeEvent.layout.height)} style={[styles.row, dragStyle]}>
+      <View style={styles.content}>{children}</View>
+      <DragHandle
+        name={name}
+        translationY={translationY}
+        onDragEnd={endDrag}
+        onPress={() => showMenu(name, createMoveItems(index, itemCount, moveTo))}
+      />
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: 4, borderRadius: RADIUS.field },
+  content: { flex: 1 },
+});

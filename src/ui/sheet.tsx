@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { FocusGroup, FocusScopeProvider } from './focus';
+import { SheetSnackbarHost } from './snackbar-host';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { DURATION_MS, SPACING } from './tokens';
@@ -66,6 +67,7 @@ function SheetModal({ title, onDismiss, isTall, isPadded = true, children }: She
             </FocusScopeProvider>
           </Animated.View>
         </KeyboardAvoidingView>
+        <SheetSnackbarHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -11,8 +11,14 @@ export interface SkeletonProps {
 
 /** Blocks in the shape of the content that is loading. */
 export function Skeleton({ rowCount = 4, columnCount = 1, rowHeight = 72 }: SkeletonProps): ReactNode {
-  const { colors } = useTheme();
-  const blockStyle = { flex: 1, height: rowHeight, borderRadius: RADIUS.card, backgroundColor: colors.raised };
+  const { colors, outline } = useTheme();
+  const blockStyle = {
+    flex: 1,
+    height: rowHeight,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.raised,
+    ...outline,
+  };
   return (
     <View accessible role="progressbar" aria-label="Loading" style={{ gap: SPACING.gap }}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (

@@ -1,12 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, TextInput as NativeTextInput, type TextInputProps, View } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { IconButton } from './button';
+import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { Pressable, StyleSheet, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { FocusRing, useTvFocus } from './focus';
-import { Icon } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { MIN_TARGET_SIZE, RADIUS, TYPE_SCALE } from './tokens';
+import { DISABLED_STYLE, INPUT_STYLE, RADIUS, SPACING } from './tokens';
 
 type InputProps = Pick<
   TextInputProps,
@@ -33,33 +30,57 @@ export interface TextFieldProps extends InputProps {
   isDisabled?: boolean;
 }
 
-/** A labelled input for use on a `Surface` or in a `Sheet`. */
+/** An input below its label, which wraps: the hub supplies labels of any length. For a `Surface` or a `Sheet`. */
 export function TextField({ label, hint, error, isDisabled, onBlur, ...inputProps }: TextFieldProps): ReactNode {
-  const { colors } = useTheme();
-  const focus = useTvFocus({ canRequest: false, hasAutoFocus: inputProps.autoFocus });
+  const { colors, outline } = useTheme();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [isFocused, setFocused] = useState(false);
+  const tvFocus = useTvFocus({ canRequest: false, hasAutoFocus: inputProps.autoFocus });
+  const hintColor = error ? colors.tones.alert.text : colors.secondaryText;
+  const labelColor = isFocused && !error ? colors.primary : hintColor;
+  const border: ViewStyle =
+    isFocused || error
+      ? { borderWidth: 2, borderColor: labelColor }
+      : { borderWidth: 1, borderColor: labelColor, ...outline };
+
   return (
     <View style={styles.field}>
-      <TextInput
-        {...inputProps}
-        mode="outlined"
-        label={label}
-        aria-label={label}
-        error={!!error}
-        disabled={isDisabled}
-        onFocus={focus.onFocus}
-        onBlur={(event) => {
-          focus.onBlur();
-          onBlur?.(event);
-        }}
-        outlineStyle={[styles.outline, focus.isFocused && [styles.focusedOutline, { borderColor: colors.text }]]}
-      />
+      {/* A tap on the label focuses the input. The input alone is a stop for TalkBack and the D-pad. */}
+      <Pressable
+        accessible={false}
+        focusable={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        style={isDisabled && DISABLED_STYLE}
+      >
+        <View style={[StyleSheet.absoluteFill, styles.frame, border]} />
+        <Text aria-hidden variant="caption" color={labelColor} style={styles.label}>
+          {label}
+        </Text>
+        <TextInput
+          {...inputProps}
+          ref={inputRef}
+          aria-label={label}
+          editable={!isDisabled}
+          aria-disabled={isDisabled}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          onFocus={() => {
+            setFocused(true);
+            tvFocus.onFocus();
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            tvFocus.onBlur();
+            onBlur?.(event);
+          }}
+          style={[INPUT_STYLE, styles.input, inputProps.multiline && styles.multilineInput, { color: colors.text }]}
+        />
+        {tvFocus.isFocused && <FocusRing shape={styles.frame} />}
+      </Pressable>
       {!!(error ?? hint) && (
-        <Text
-          variant="state"
-          aria-live="polite"
-          color={error ? colors.tones.alert.text : colors.secondaryText}
-          style={styles.hint}
-        >
+        <Text variant="state" aria-live="polite" color={hintColor} style={styles.hint}>
           {error ?? hint}
         </Text>
       )}
@@ -67,54 +88,12 @@ export function TextField({ label, hint, error, isDisabled, onBlur, ...inputProp
   );
 }
 
-export interface SearchFieldProps {
-  label: string;
-  value: string;
-  onChangeText(value: string): void;
-  autoFocus?: boolean;
-}
-
-export function SearchField({ label, value, onChangeText, autoFocus }: SearchFieldProps): ReactNode {
-  const { colors, outline } = useTheme();
-  const focus = useTvFocus({ canRequest: false, hasAutoFocus: autoFocus });
-  return (
-    <View style={[styles.search, { backgroundColor: colors.raised }, outline]}>
-      <Icon name="magnify" color={colors.secondaryText} />
-      <NativeTextInput
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.secondaryText}
-        value={value}
-        onChangeText={onChangeText}
-        autoFocus={autoFocus}
-        onFocus={focus.onFocus}
-        onBlur={focus.onBlur}
-        autoCorrect={false}
-        autoCapitalize="none"
-        returnKeyType="search"
-        style={[styles.searchInput, { color: colors.text }]}
-      />
-      {value !== '' && (
-        <IconButton icon="close" label="Clear search" color={colors.secondaryText} onPress={() => onChangeText('')} />
-      )}
-      {focus.isFocused && <FocusRing shape={styles.search} />}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  outline: { borderRadius: RADIUS.field },
-  // Paper's floating label covers no wider border.
-  focusedOutline: { borderWidth: 2.5 },
-  hint: { paddingHorizontal: 16 },
-  search: { flexDirection: 'row', alignItems: 'center', paddingStart: 16, gap: 10, borderRadius: RADIUS.pill },
-  searchInput: {
-    ...TYPE_SCALE.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TARGET_SIZE,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  frame: { borderRadius: RADIUS.field },
+  // The label overlaps the input's top padding.
+  label: { paddingHorizontal: SPACING.margin, paddingTop: 9, marginBottom: -11 },
+  input: { paddingHorizontal: SPACING.margin, paddingVertical: 12 },
+  multilineInput: { minHeight: 96, textAlignVertical: 'top' },
+  hint: { paddingHorizontal: SPACING.margin },
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { configureFonts, DefaultTheme, type MD3Theme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { createTheme, type Theme, ThemeContext, type ThemeOptions } from './theme';
-import { addAlpha, FONTS } from './tokens';
+import { FONTS } from './tokens';
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
@@ -15,16 +15,6 @@ function createPaperTheme({ colors, isDark }: Theme): MD3Theme {
     colors: {
       ...DefaultTheme.colors,
       primary: colors.primary,
-      onPrimary: colors.onPrimary,
-      background: colors.card,
-      surface: colors.card,
-      onSurface: colors.text,
-      surfaceVariant: colors.raised,
-      onSurfaceVariant: colors.secondaryText,
-      outline: colors.secondaryText,
-      onSurfaceDisabled: addAlpha(colors.text, 0.38),
-      surfaceDisabled: addAlpha(colors.text, 0.12),
-      error: colors.tones.alert.text,
       inverseSurface: colors.text,
       inverseOnSurface: colors.page,
       inversePrimary: colors.primaryContainer,

@@ -168,6 +168,15 @@ export const TYPE_SCALE = {
   caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** For a `TextInput` whose frame shows the focus in its place. */
+export const INPUT_STYLE = {
+  ...TYPE_SCALE.body,
+  minWidth: 0,
+  minHeight: MIN_TARGET_SIZE,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+} as const;
+
 /** Large type grows less with the font size setting than body text does, so that a word still fits a line. */
 export const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPE_SCALE, number>> = {
   value: 1.15,
