@@ -21,6 +21,21 @@ test('the tabs form a rail along the left edge', async () => {
   expect(await getBounds(page.getByRole('tablist'))).toEqual({ x: 0, y: 0, width: 96, height: 800 });
 });
 
+test('the four cards of a short row start on the edges of the six columns', async () => {
+  const page = await openTablet();
+  const getLeftEdge = async (name: RegExp) => (await getBounds(page.getByRole('button', { name }).first())).x;
+
+  await waitUntil(async () => {
+    const edges = await Promise.all(
+      [/^Living room Ceiling,/, /^Living room Floor lamp,/, /^Living room Thermostat,/, /^Living room Blinds,/].map(
+        getLeftEdge,
+      ),
+    );
+    // Six columns of 185.33 dp with gaps of 8 dp, after the rail and the margin.
+    expect(edges.map(Math.round)).toEqual([112, 499, 885, 1079]);
+  });
+});
+
 test("a card's details open to the right of the dashboard", async () => {
   const page = await openTablet();
   const card = page.getByRole('button', { name: /^Living room Thermostat,/ });

@@ -33,6 +33,12 @@ async function enterName(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Create');
 }
 
+async function setDiskFull(page: Page, isDiskFull: boolean): Promise<void> {
+  await page.evaluate((value) => {
+    window.preview.platform.databases.isDiskFull = value;
+  }, isDiskFull);
+}
+
 export const scenes: Scene[] = [
   {
     name: 'editor-create',
@@ -41,6 +47,8 @@ export const scenes: Scene[] = [
       await page.getByText('No dashboards yet').waitFor();
       await capture('editor-list-empty');
       await pressButton(page, /^Start empty/);
+      await pressButton(page, 'Create');
+      await capture('editor-name-error', page.getByText('Enter a name.'));
       await enterName(page, 'Everything for the weekend guests in the annexe');
       await page.getByText('No cards yet').last().waitFor();
       await capture('editor-empty');
@@ -95,6 +103,31 @@ export const scenes: Scene[] = [
       await pressButton(page, 'Close');
       await dragCard(page, 'Living room Ceiling', 410);
       await capture('editor-drag');
+    },
+  },
+  {
+    name: 'editor-edits',
+    async run({ page, navigate, capture }) {
+      await navigate('/dashboards');
+      await pressButton(page, /^Start from your areas/);
+      await enterName(page, 'Whole home');
+      await pressButton(page, 'Options for Living room');
+      await capture('editor-section-menu', page.getByRole('button', { name: /^Remove section/ }));
+      await pressButton(page, 'Close');
+      await pressButton(page, 'Move Living room Ceiling');
+      await capture('editor-move-menu', page.getByRole('button', { name: 'Move to another section' }));
+      await pressButton(page, 'Close');
+
+      await pressButton(page, /^Living room Ceiling, Toggle/);
+      await setDiskFull(page, true);
+      await page.getByRole('radio', { name: /^Sensor/ }).click();
+      await page
+        .getByRole('dialog')
+        .getByText(/^Couldn't save the change/)
+        .waitFor();
+      // A capture stores the theme.
+      await setDiskFull(page, false);
+      await capture('editor-save-failed');
     },
   },
   {

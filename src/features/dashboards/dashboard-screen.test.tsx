@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { generateHome } from '../../../dev/fake-hub/home';
+import { FAKE_NETWORKS } from '../../../dev/fake-platform/core';
 import { addCleanup } from '../../../test/support/cleanup';
 import { scrollDashboard, tapCard } from '../../../test/support/dashboard';
 import { renderApp } from '../../../test/support/render-app';
@@ -133,6 +134,27 @@ test('the title menu switches to a stored dashboard', async () => {
   expect(screen.queryByRole('button', { name: CEILING_NAME })).toBeNull();
 });
 
+test('a dashboard whose sections have no titles offers no jump', async () => {
+  const { phone } = await openHome();
+  const section = { title: '', cards: [{ entityId: 'switch.coffee_maker', kind: 'toggle' as const }] };
+  phone.runtime.dashboards.create(phone.serverId, 'Morning', [section, section]);
+
+  await userEvent.press(await findButton('Home, switch dashboard'));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Morning' }));
+
+  await findButton('Morning, switch dashboard');
+  expect(screen.queryByRole('button', { name: 'Jump to section' })).toBeNull();
+});
+
+test('the title menu leads an admin to the list of dashboards', async () => {
+  await openHome();
+
+  await userEvent.press(await findButton('Home, switch dashboard'));
+  await userEvent.press(await findButton('Manage dashboards'));
+
+  expect(await screen.findByText('No dashboards yet')).toBeOnTheScreen();
+});
+
 test.each([
   ['admin', 2],
   ['member', 0],
@@ -155,6 +177,17 @@ test('pull to refresh takes a new snapshot past a half-open socket', async () =>
 
   expect(screen.getByRole('button', { name: /^(Connecting|Living room Ceiling, Off)$/ })).toBeOnTheScreen();
   expect(await findButton('Living room Ceiling, Off')).toBeOnTheScreen();
+});
+
+test('pull to refresh ends without a network', async () => {
+  const { phone } = await openHome();
+  await findButton(CEILING_NAME);
+  phone.platform.network.set(FAKE_NETWORKS.none);
+  await screen.findByText('Offline – showing last known state');
+
+  await act(() => screen.getByTestId('card-list').props.refreshControl.props.onRefresh());
+
+  await waitUntil(() => expect(screen.getByTestId('card-list').props.refreshControl.props.refreshing).toBe(false));
 });
 
 test('a hub without devices has an empty state', async () => {

@@ -5,6 +5,7 @@ import {
   Button,
   ButtonRow,
   EQUAL_BUTTON_STYLE,
+  Inert,
   ListRow,
   Notice,
   RADIUS,
@@ -14,7 +15,7 @@ import {
   useTheme,
 } from '../../../ui';
 import { EntityCard } from '../cards/entity-card';
-import { getColumnSpan } from '../layout/rows';
+import { getMinColumnSpan } from '../layout/rows';
 import { getCardKinds } from '../store/card-kinds';
 import type { CardRow } from './editor-rows';
 import { CARD_KIND_TEXTS } from './texts';
@@ -24,17 +25,19 @@ import { useCardPresentation } from './use-card-presentation';
 /** About the width of one dashboard column on a phone. */
 const COLUMN_WIDTH = 180;
 
-/** The card as the dashboard shows it. It takes no touches, so that editing never operates a device. */
+/** The card as the dashboard shows it. It is inert, so that editing never operates a device. */
 function CardPreview({ row: { card, section } }: { row: CardRow }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeFont } = useTheme();
+  // At a large font size, a phone has one column.
+  const maxWidth = hasLargeFont ? undefined : COLUMN_WIDTH * getMinColumnSpan(card);
   return (
     <View style={[styles.preview, { backgroundColor: colors.page }]}>
       <Text variant="caption" isSecondary>
         Preview
       </Text>
-      <View aria-hidden style={[styles.previewCard, { maxWidth: COLUMN_WIDTH * getColumnSpan(card) }]}>
+      <Inert style={[styles.previewCard, { maxWidth }]}>
         <EntityCard entityId={card.entityId} kind={card.kind} sectionTitle={section.title} />
-      </View>
+      </Inert>
     </View>
   );
 }
@@ -47,7 +50,7 @@ export interface CardSheetProps {
 
 export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode {
   const { card } = row;
-  const { title, isMissing } = useCardPresentation(card);
+  const { title, isGone } = useCardPresentation(card);
 
   function removeCard(): void {
     onClose();
@@ -56,7 +59,7 @@ export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode 
 
   return (
     <Sheet title={title} onDismiss={onClose}>
-      {isMissing ? (
+      {isGone ? (
         <Notice
           kind="warning"
           icon="alert-outline"
@@ -85,7 +88,7 @@ export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode 
         <Button isLarge variant="danger" label="Remove card" onPress={removeCard} style={EQUAL_BUTTON_STYLE} />
         <Button
           isLarge
-          variant={isMissing ? 'filled' : 'tonal'}
+          variant={isGone ? 'filled' : 'tonal'}
           label="Change device"
           onPress={() => void actions.pickEntity(card)}
           style={EQUAL_BUTTON_STYLE}
@@ -97,6 +100,6 @@ export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode 
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', gap: SPACING.gap, padding: SPACING.margin, borderRadius: RADIUS.card },
-  previewCard: { width: '100%', pointerEvents: 'none' },
+  previewCard: { width: '100%' },
   kinds: { marginHorizontal: -SPACING.margin },
 });

@@ -7,7 +7,7 @@ import { ServerScope } from '../../controls';
 import { countCards, type Dashboard } from '../store/records';
 import { AdminGate } from './admin-gate';
 import { ShareNotice } from './share-notice';
-import { formatCount } from './texts';
+import { describeDashboard } from './texts';
 import { useCreateDashboard } from './use-create-dashboard';
 import { useDashboardMenu } from './use-dashboard-menu';
 
@@ -20,7 +20,7 @@ function DashboardRow({ dashboard }: { dashboard: Dashboard }): ReactNode {
       icon={dashboard.isShared ? 'account-multiple-outline' : 'view-dashboard-outline'}
       tone={dashboard.isShared ? 'primary' : 'neutral'}
       title={dashboard.title}
-      subtitle={`${formatCount(cardCount, 'card')} · ${dashboard.isShared ? 'Shared' : 'This phone'}`}
+      subtitle={describeDashboard(dashboard, cardCount)}
       onPress={() => router.push(`/dashboards/${dashboard.id}`)}
       trailing={
         <IconButton

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { Icon, IconButton, ListRow, RADIUS, SPACING, Text, Touchable, useTheme } from '../../../ui';
+import { DragHandle, Icon, IconButton, ListRow, RADIUS, SPACING, Text, Touchable, useTheme } from '../../../ui';
 import type { Card, DashboardSection } from '../store/records';
 import type { CardRow } from './editor-rows';
 import { formatCount, formatSectionTitle } from './texts';
@@ -27,15 +25,18 @@ export function DropIndicator(): ReactNode {
 }
 
 export function SectionHeader({ section, onShowMenu }: { section: DashboardSection; onShowMenu(): void }): ReactNode {
+  const { hasLargeFont } = useTheme();
   const title = formatSectionTitle(section);
   return (
     <View style={styles.header}>
       <Text variant="section" role="heading" isSecondary={!section.title} style={styles.fill}>
         {title}
       </Text>
-      <Text variant="state" isSecondary>
-        {formatCount(section.cards.length, 'card')}
-      </Text>
+      {!hasLargeFont && (
+        <Text variant="state" isSecondary>
+          {formatCount(section.cards.length, 'card')}
+        </Text>
+      )}
       <IconButton icon="dots-vertical" label={`Options for ${title}`} onPress={onShowMenu} />
     </View>
   );
@@ -64,49 +65,21 @@ export interface CardItemProps {
 }
 
 export function CardItem({ row, drag, onPress, onShowMoves }: CardItemProps): ReactNode {
-  const { colors } = useTheme();
   const { title, subtitle, icon, tone } = useCardPresentation(row.card);
   const surfaceStyle = useSurfaceStyle({ isFirst: row.cardIndex === 0, isLast: false });
-  const { translationY } = drag;
-  const startDrag = (): void => drag.startDrag(row);
-  const updateDrag = (offsetY: number): void => drag.updateDrag(row, offsetY);
-  const endDrag = (offsetY: number, isCancelled: boolean): void => drag.endDrag(row, offsetY, isCancelled);
-
-  const gesture = usePanGesture({
-    activeOffsetY: [-4, 4],
-    onActivate: () => {
-      'worklet';
-      translationY.set(0);
-      scheduleOnRN(startDrag);
-    },
-    onUpdate: (event) => {
-      'worklet';
-      translationY.set(event.translationY);
-      scheduleOnRN(updateDrag, event.translationY);
-    },
-    onDeactivate: (event) => {
-      'worklet';
-      scheduleOnRN(endDrag, event.translationY, event.canceled);
-    },
-  });
-
   return (
     <View style={[styles.card, surfaceStyle]}>
       <View style={[styles.fill, drag.active?.card.id === row.card.id && styles.dimmed]}>
         <ListRow title={title} subtitle={subtitle} icon={icon} tone={tone} onPress={onPress} />
       </View>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false}>
-          <IconButton
-            icon="drag-horizontal-variant"
-            label={`Move ${title}`}
-            color={colors.secondaryText}
-            onPress={() => {
-              if (!drag.isDragging()) onShowMoves(title);
-            }}
-          />
-        </View>
-      </GestureDetector>
+      <DragHandle
+        name={title}
+        translationY={drag.translationY}
+        onDragStart={() => drag.startDrag(row)}
+        onDragUpdate={(offsetY) => drag.updateDrag(row, offsetY)}
+        onDragEnd={(offsetY, isCancelled) => drag.endDrag(row, offsetY, isCancelled)}
+        onPress={() => onShowMoves(title)}
+      />
     </View>
   );
 }

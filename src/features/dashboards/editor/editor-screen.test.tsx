@@ -1,4 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import type { FakeHub, FakeHubOptions } from '../../../../dev/fake-hub';
 import {
   addDashboard,
@@ -27,6 +29,16 @@ async function pressButton(name: string | RegExp): Promise<void> {
 async function selectEntity(name: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Search devices'), name);
   await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+async function dragHandle(name: string, translationY: number): Promise<void> {
+  await screen.findByRole('button', { name: `Move ${name}` });
+  fireGestureHandler(getByGestureTestId(`drag-${name}`), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE, translationY },
+    { state: State.END, translationY },
+  ]);
 }
 
 test('creates a dashboard from the areas under the trimmed name', async () => {
@@ -86,6 +98,24 @@ test('changes the kind of a card', async () => {
   expect(phone.runtime.dashboards.exportRecords().cards).toMatchObject([{ kind: 'sensor' }]);
 });
 
+test('selecting the current kind adds nothing to undo', async () => {
+  await openEditor([COFFEE_MAKER]);
+  await pressButton(/^Coffee maker, Toggle/);
+
+  await userEvent.press(await screen.findByRole('radio', { name: /^Toggle/ }));
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Undo last change' })).toBeDisabled();
+});
+
+test('does not call an entity gone while the hub is unreachable', async () => {
+  const { hub } = await openEditor(['switch.old_kettle']);
+
+  await hub.stop();
+
+  expect(await screen.findByRole('button', { name: 'Old kettle, No saved state' })).toBeOnTheScreen();
+});
+
 test('repoints a card whose entity is gone', async () => {
   const { phone } = await openEditor(['switch.old_kettle']);
 
@@ -129,6 +159,35 @@ test('shows a failed save and keeps the cards', async () => {
 
   expect(await screen.findByText(/^Couldn't save the change/)).toBeOnTheScreen();
   expect(getCardEntityIds(phone)).toEqual([[COFFEE_MAKER, PUMP]]);
+});
+
+test('renames a dashboard', async () => {
+  const { phone } = await openEditor([COFFEE_MAKER]);
+  await pressButton('Dashboard options');
+  await pressButton('Rename');
+
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Evening');
+  await pressButton('Save');
+
+  await waitUntil(() => expect(getDashboardTitles(phone)).toEqual(['Evening']));
+});
+
+test('reorders dashboards by a drag', async () => {
+  const phone = await startPhone(await startFakeHub());
+  for (const title of ['Morning', 'Evening', 'Guests']) addDashboard(phone, title);
+  await renderApp(phone, '/dashboards');
+
+  await dragHandle('Morning', 60);
+
+  await waitUntil(() => expect(getDashboardTitles(phone)).toEqual(['Evening', 'Morning', 'Guests']));
+});
+
+test('moves a card by a drag', async () => {
+  const { phone } = await openEditor([COFFEE_MAKER, PUMP]);
+
+  await dragHandle('Coffee maker', 1_000);
+
+  await waitUntil(() => expect(getCardEntityIds(phone)).toEqual([[PUMP, COFFEE_MAKER]]));
 });
 
 test('deletes a dashboard after a confirmation', async () => {

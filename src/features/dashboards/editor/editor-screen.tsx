@@ -22,7 +22,7 @@ import { CardSheet } from './card-sheet';
 import { CardItem, DraggedCard, DropIndicator, SectionFooter, SectionHeader } from './editor-list-items';
 import { createEditorRows, type EditorRow } from './editor-rows';
 import { ShareNotice } from './share-notice';
-import { formatCount } from './texts';
+import { describeDashboard } from './texts';
 import { useCardActions } from './use-card-actions';
 import { useCardDrag } from './use-card-drag';
 import { useDashboardMenu } from './use-dashboard-menu';
@@ -74,7 +74,7 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
     <Screen
       isScrollable={false}
       title={dashboard.title}
-      subtitle={`${formatCount(countCards(sections), 'card')} · ${dashboard.isShared ? 'Shared' : 'This phone'}`}
+      subtitle={describeDashboard(dashboard, countCards(sections))}
       actions={
         <>
           <IconButton icon="undo" label="Undo last change" isDisabled={!canUndo} onPress={undoEdit} />
@@ -90,7 +90,13 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
             onPress={() => void addSection()}
             style={EQUAL_BUTTON_STYLE}
           />
-          <Button isLarge label="Show on Home" onPress={() => void showOnHome()} style={EQUAL_BUTTON_STYLE} />
+          <Button
+            isLarge
+            variant={rows.length === 0 ? 'neutral' : 'filled'}
+            label="Show on Home"
+            onPress={() => void showOnHome()}
+            style={EQUAL_BUTTON_STYLE}
+          />
         </ButtonRow>
       }
     >

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Button, Notice, Surface, SwitchRow, Text } from '../../../ui';
+import { View } from 'react-native';
+import { Button, Notice, SPACING, SwitchRow, Text } from '../../../ui';
 import type { ImportedView } from '../store/lovelace-import';
 import { countCards, MAX_CARD_COUNT, type SectionDraft } from '../store/records';
 import { formatCardLimitMessage, formatCardTypes, formatCount } from './texts';
@@ -29,7 +30,7 @@ export function ImportPreview({ views, requiresAdmin, onImport }: ImportPreviewP
     <>
       <Text isSecondary>The copy is yours to edit. The dashboard on your hub stays as it is.</Text>
       {views.length > 1 && (
-        <Surface style={{ marginHorizontal: -16 }}>
+        <View style={{ marginHorizontal: -SPACING.margin }}>
           {views.map((view, index) => (
             <SwitchRow
               key={index}
@@ -40,7 +41,7 @@ export function ImportPreview({ views, requiresAdmin, onImport }: ImportPreviewP
               onChange={(isOn) => setIncluded(index, isOn)}
             />
           ))}
-        </Surface>
+        </View>
       )}
       {skippedTypes.length > 0 && (
         <Notice

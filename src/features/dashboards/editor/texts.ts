@@ -1,5 +1,5 @@
 import { formatIdentifier } from '../../../entities';
-import { type CardKind, MAX_CARD_COUNT, MAX_TITLE_LENGTH } from '../store/records';
+import { type CardKind, type Dashboard, MAX_CARD_COUNT, MAX_TITLE_LENGTH } from '../store/records';
 
 export const CARD_KIND_TEXTS: Record<CardKind, { name: string; description: string; icon: string }> = {
   toggle: { name: 'Toggle', description: 'Tap to switch, and slide to set a level', icon: 'toggle-switch-outline' },
@@ -15,6 +15,10 @@ export const CARD_KIND_TEXTS: Record<CardKind, { name: string; description: stri
 
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function describeDashboard({ isShared }: Dashboard, cardCount: number): string {
+  return `${formatCount(cardCount, 'card')} · ${isShared ? 'Shared' : 'This phone'}`;
 }
 
 export function formatSectionTitle(section: { title: string }): string {

@@ -1,4 +1,4 @@
-import { useOverlays } from '../../../ui';
+import { createMoveItems, useOverlays } from '../../../ui';
 import { useEntityPicker } from '../../entity-browser';
 import {
   type CardLocation,
@@ -30,6 +30,10 @@ export function useCardActions(sections: readonly DashboardSection[], editLayout
     editLayout((layout) => moveCard(layout, card.id, location));
   }
 
+  function setKind(card: Card, kind: CardKind): void {
+    if (kind !== card.kind) editLayout((layout) => setCardKind(layout, card.id, kind));
+  }
+
   async function pickEntity(card: Card): Promise<void> {
     const entityId = await showEntityPicker({ title: 'Choose a device' });
     if (entityId) editLayout((layout) => setCardEntity(layout, card.id, entityId));
@@ -55,19 +59,8 @@ export function useCardActions(sections: readonly DashboardSection[], editLayout
 
   function showMoveMenu({ card, section, cardIndex }: CardRow, cardName: string): void {
     const moveToIndex = (index: number): void => moveTo(card, { sectionId: section.id, index });
-    const lastIndex = section.cards.length - 1;
-    const isFirst = cardIndex === 0;
-    const isLast = cardIndex === lastIndex;
     showMenu(cardName, [
-      { title: 'Move to top', icon: 'arrow-collapse-up', isDisabled: isFirst, onPress: () => moveToIndex(0) },
-      { title: 'Move up', icon: 'arrow-up', isDisabled: isFirst, onPress: () => moveToIndex(cardIndex - 1) },
-      { title: 'Move down', icon: 'arrow-down', isDisabled: isLast, onPress: () => moveToIndex(cardIndex + 1) },
-      {
-        title: 'Move to bottom',
-        icon: 'arrow-collapse-down',
-        isDisabled: isLast,
-        onPress: () => moveToIndex(lastIndex),
-      },
+      ...createMoveItems(cardIndex, section.cards.length, moveToIndex),
       {
         title: 'Move to another section',
         icon: 'swap-vertical',
@@ -77,11 +70,5 @@ export function useCardActions(sections: readonly DashboardSection[], editLayout
     ]);
   }
 
-  return {
-    moveTo,
-    pickEntity,
-    removeWithUndo,
-    showMoveMenu,
-    setKind: (card, kind) => void editLayout((layout) => setCardKind(layout, card.id, kind)),
-  };
+  return { moveTo, setKind, pickEntity, removeWithUndo, showMoveMenu };
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { CardLocation } from '../store/layout-edits';
 import type { Card } from '../store/records';
@@ -11,11 +11,9 @@ export interface CardDrag {
   /** The row below which the card would land. */
   anchorKey: string | null;
   translationY: SharedValue<number>;
-  /** True until the frame after a drag, since the release that ends it can also press the handle. */
-  isDragging(): boolean;
   startDrag(row: CardRow): void;
-  updateDrag(row: CardRow, translationY: number): void;
-  endDrag(row: CardRow, translationY: number, isCancelled: boolean): void;
+  updateDrag(row: CardRow, offsetY: number): void;
+  endDrag(row: CardRow, offsetY: number, isCancelled: boolean): void;
 }
 
 /** Tracks a card's drag against the measured rows, so that rows may have any height. */
@@ -24,7 +22,6 @@ export function useCardDrag(
   rows: readonly EditorRow[],
   onDrop: (card: Card, location: CardLocation) => void,
 ): CardDrag {
-  const isDraggingRef = useRef(false);
   const [active, setActive] = useState<CardDrag['active']>(null);
   const [anchorKey, setAnchorKey] = useState<string | null>(null);
   const translationY = useSharedValue(0);
@@ -41,14 +38,10 @@ export function useCardDrag(
     const list = listRef.current;
     const layout = findRowLayout(row);
     if (!list || !layout) return;
-    isDraggingRef.current = true;
     setActive({ card: row.card, top: layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset() });
   }
 
   function endDrag(row: CardRow, offsetY: number, isCancelled: boolean): void {
-    requestAnimationFrame(() => {
-      isDraggingRef.current = false;
-    });
     setActive(null);
     setAnchorKey(null);
     const anchorRow = isCancelled ? undefined : findAnchorRow(row, offsetY);
@@ -62,7 +55,6 @@ export function useCardDrag(
     translationY,
     startDrag,
     endDrag,
-    isDragging: () => isDraggingRef.current,
     updateDrag: (row, offsetY) => setAnchorKey(findAnchorRow(row, offsetY)?.key ?? null),
   };
 }

@@ -1,7 +1,7 @@
 import { getDomain } from '../../../entities';
 import { useRuntime } from '../../../runtime/context';
 import { useConnection } from '../../../runtime/hooks';
-import { useOverlays } from '../../../ui';
+import { createMoveItems, useOverlays } from '../../../ui';
 import { ServerScope } from '../../controls';
 import { getDefaultCardKind } from '../store/card-kinds';
 import { addCards, moveSection, removeSection, renameSection, restoreSection } from '../store/layout-edits';
@@ -68,13 +68,9 @@ export function useSectionActions(sections: readonly DashboardSection[], editLay
   function showSectionMenu(section: DashboardSection): void {
     const index = sections.indexOf(section);
     const moveTo = (toIndex: number): void => void editLayout((layout) => moveSection(layout, section.id, toIndex));
-    const isFirst = index === 0;
-    const isLast = index === sections.length - 1;
     showMenu(formatSectionTitle(section), [
       { title: 'Rename', icon: 'pencil-outline', onPress: () => void renameWithPrompt(section) },
-      { title: 'Move to top', icon: 'arrow-collapse-up', isDisabled: isFirst, onPress: () => moveTo(0) },
-      { title: 'Move up', icon: 'arrow-up', isDisabled: isFirst, onPress: () => moveTo(index - 1) },
-      { title: 'Move down', icon: 'arrow-down', isDisabled: isLast, onPress: () => moveTo(index + 1) },
+      ...createMoveItems(index, sections.length, moveTo),
       {
         title: 'Remove section',
         subtitle: section.cards.length > 0 ? `With its ${formatCount(section.cards.length, 'card')}` : undefined,

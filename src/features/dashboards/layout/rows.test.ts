@@ -1,10 +1,19 @@
-import type { CardKind } from '../service';
-import { createRows, getColumnCount, getRowType } from './rows';
+import * as fc from 'fast-check';
+import { type CardKind, cardKindSchema } from '../service';
+import { createRows, getColumnCount, getRowType, type Row } from './rows';
 
-function getRowTypes(kinds: CardKind[], columnCount: number, title = ''): string[] {
+function createTestRows(kinds: CardKind[], columnCount: number, title = ''): Row[] {
   const cards = kinds.map((kind, index) => ({ entityId: `switch.${index}`, kind }));
   const section = { id: 'section', title, icon: null, floorName: null, readingEntityIds: [], cards };
-  return createRows([section], columnCount).map(getRowType);
+  return createRows([section], columnCount);
+}
+
+function getRowTypes(kinds: CardKind[], columnCount: number, title?: string): string[] {
+  return createTestRows(kinds, columnCount, title).map(getRowType);
+}
+
+function getColumnSpans(kinds: CardKind[], columnCount: number): number[][] {
+  return createTestRows(kinds, columnCount).flatMap((row) => (row.type === 'cards' ? [row.columnSpans] : []));
 }
 
 test.each([
@@ -42,4 +51,27 @@ test('a camera shares a row only with cameras', () => {
 
 test('one column holds a wide card too', () => {
   expect(getRowTypes(['toggle', 'media', 'toggle'], 1)).toEqual(['toggle', 'media', 'toggle']);
+});
+
+test('the cards of a short row widen by whole columns', () => {
+  expect(getColumnSpans(Array(7).fill('toggle'), 6)).toEqual([
+    [2, 2, 1, 1],
+    [2, 2, 2],
+  ]);
+});
+
+test('a wide card takes the spare columns', () => {
+  expect(getColumnSpans(['toggle', 'media', 'sensor'], 6)).toEqual([[1, 4, 1]]);
+});
+
+test('every row covers exactly all columns', async () => {
+  const kindLists = fc.array(fc.constantFrom(...cardKindSchema.options), { minLength: 1, maxLength: 30 });
+
+  await fc.assert(
+    fc.property(kindLists, fc.integer({ min: 1, max: 12 }), (kinds, columnCount) => {
+      const totals = getColumnSpans(kinds, columnCount).map((spans) => spans.reduce((sum, span) => sum + span));
+
+      expect(new Set(totals)).toEqual(new Set([columnCount]));
+    }),
+  );
 });

@@ -16,6 +16,8 @@ export interface CardRow {
   /** Card names omit this prefix. */
   sectionTitle: string;
   cards: ViewCard[];
+  /** The number of columns that each card covers. Together they cover all columns. */
+  columnSpans: number[];
 }
 
 export type Row = HeaderRow | CardRow;
@@ -29,7 +31,7 @@ export function getColumnCount(width: number, fontScale: number): number {
   return Math.max(2, countColumns(COMFORTABLE_CARD_WIDTH * cardScale));
 }
 
-export function getColumnSpan({ kind }: ViewCard): number {
+export function getMinColumnSpan({ kind }: ViewCard): number {
   return kind === 'media' || kind === 'camera' || kind === 'weather' ? 2 : 1;
 }
 
@@ -47,10 +49,10 @@ function splitByHeight(cards: ViewCard[]): ViewCard[][] {
 /** Spreads `cards` evenly over their rows, so that cards widen little to fill a row: 7 in 5 columns are 4 and 3. */
 function packCards(cards: ViewCard[], columnCount: number): ViewCard[][] {
   const rows: ViewCard[][] = [];
-  let remainingSpan = cards.reduce((sum, card) => sum + getColumnSpan(card), 0);
+  let remainingSpan = cards.reduce((sum, card) => sum + getMinColumnSpan(card), 0);
   let freeSpan = 0;
   for (const card of cards) {
-    const span = getColumnSpan(card);
+    const span = getMinColumnSpan(card);
     if (span > freeSpan) {
       rows.push([]);
       freeSpan = Math.ceil(remainingSpan / Math.ceil(remainingSpan / columnCount));
@@ -62,11 +64,32 @@ function packCards(cards: ViewCard[], columnCount: number): ViewCard[][] {
   return rows;
 }
 
+/** Widens the widest cards by whole columns until the row is full, so that card edges align between rows. */
+function getColumnSpans(cards: ViewCard[], columnCount: number): number[] {
+  const minSpans = cards.map((card) => Math.min(getMinColumnSpan(card), columnCount));
+  const maxSpan = Math.max(...minSpans);
+  let spareColumnCount = columnCount - minSpans.reduce((sum, span) => sum + span, 0);
+  let remainingCardCount = minSpans.filter((span) => span === maxSpan).length;
+  return minSpans.map((span) => {
+    if (span < maxSpan) return span;
+    const addedSpan = Math.ceil(spareColumnCount / remainingCardCount);
+    spareColumnCount -= addedSpan;
+    remainingCardCount -= 1;
+    return span + addedSpan;
+  });
+}
+
 function createSectionRows(section: ViewSection, columnCount: number): Row[] {
   const { id, title, icon, readingEntityIds } = section;
   const cardRows = splitByHeight(section.cards)
     .flatMap((group) => packCards(group, columnCount))
-    .map((cards, index): Row => ({ type: 'cards', key: `${id}/${index}`, sectionTitle: title, cards }));
+    .map((cards, index): Row => ({
+      type: 'cards',
+      key: `${id}/${index}`,
+      sectionTitle: title,
+      cards,
+      columnSpans: getColumnSpans(cards, columnCount),
+    }));
   return title ? [{ type: 'header', key: id, title, icon, readingEntityIds }, ...cardRows] : cardRows;
 }
 

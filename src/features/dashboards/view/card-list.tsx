@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, type Ref, useCallback, useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '../../../ui';
 import { EntityCard } from '../cards/entity-card';
-import { createRows, getColumnSpan, getRowType, isSameRow, type Row } from '../layout/rows';
+import { createRows, getRowType, isSameRow, type Row } from '../layout/rows';
 import type { ViewCard, ViewSection } from '../layout/sections';
 import { ListCell } from './list-cell';
 import { SectionHeader } from './section-header';
@@ -34,13 +34,19 @@ function hasSameProps(previous: RowViewProps, next: RowViewProps): boolean {
   return isSameRow(previous.row, next.row) && previous.onOpen === next.onOpen && previous.onRepoint === next.onRepoint;
 }
 
+/** A cell that covers several columns also covers the gaps between them. */
+function getCellStyle(columnSpan = 1): ViewStyle {
+  if (columnSpan === 1) return styles.singleCell;
+  return { flexGrow: columnSpan, flexBasis: (columnSpan - 1) * SPACING.gap, minWidth: 0 };
+}
+
 const RowView = memo(function RowView({ row, onOpen, onRepoint }: RowViewProps): ReactNode {
   if (row.type === 'header') return <SectionHeader row={row} />;
   return (
     <View style={styles.row}>
       {row.cards.map((card, index) => (
         // Keyed by index, so that a recycled row keeps its views.
-        <View key={index} style={getColumnSpan(card) === 1 ? styles.singleCell : styles.doubleCell}>
+        <View key={index} style={getCellStyle(row.columnSpans[index])}>
           <EntityCard
             entityId={card.entityId}
             kind={card.kind}
@@ -95,5 +101,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap },
   row: { flexDirection: 'row', gap: SPACING.gap, paddingBottom: SPACING.gap },
   singleCell: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
-  doubleCell: { flexGrow: 2, flexBasis: SPACING.gap, minWidth: 0 },
 });

@@ -12,6 +12,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useLayout,
   useOverlays,
 } from '../../../ui';
 import { useCreateDashboard } from '../editor/use-create-dashboard';
@@ -21,6 +22,8 @@ import { StatusPill } from './status-pill';
 const GENERATED_TITLE = 'Home';
 /** Above this font scale, the status pill would leave no room for the title. */
 const MAX_INLINE_PILL_FONT_SCALE = 1.3;
+/** A longer title does not fit a phone in the large type, so it gets two smaller lines. */
+const MAX_LARGE_TITLE_LENGTH = 7;
 
 export interface DashboardBarProps {
   /** Undefined for the generated dashboard. */
@@ -29,7 +32,13 @@ export interface DashboardBarProps {
   menuItems: MenuItem[];
 }
 
-function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
+const MANAGE_ITEM: MenuItem = {
+  title: 'Manage dashboards',
+  icon: 'view-dashboard-edit',
+  onPress: () => router.push('/dashboards'),
+};
+
+function useSwitcherItems(selectedId: string | undefined, isAdmin: boolean): () => MenuItem[] {
   const { dashboards, preferences, serverRecords, servers } = useRuntime();
   const { serverId } = useConnection();
   const { runReportingErrors } = useOverlays();
@@ -50,10 +59,11 @@ function useSwitcherItems(selectedId: string | undefined): () => MenuItem[] {
       .map(({ id, title, isShared }) => ({
         title,
         subtitle: isShared ? 'Shared with the household' : undefined,
-        icon: isShared ? 'account-group-outline' : 'view-dashboard-outline',
+        icon: isShared ? 'account-multiple-outline' : 'view-dashboard-outline',
         isSelected: id === selectedId,
         onPress: () => selectDashboard(id),
       })),
+    ...(isAdmin ? [MANAGE_ITEM] : []),
     ...serverRecords
       .get()
       .filter(({ id }) => id !== serverId)
@@ -77,17 +87,19 @@ function useAdminItems(dashboard: Dashboard | undefined): MenuItem[] {
       icon: 'pencil',
       onPress: () => (dashboard ? router.push(`/dashboards/${dashboard.id}`) : void createFromAreas()),
     },
-    { title: 'Manage dashboards', icon: 'view-dashboard-edit', onPress: () => router.push('/dashboards') },
+    MANAGE_ITEM,
   ];
 }
 
 export function DashboardBar({ dashboard, menuItems }: DashboardBarProps): ReactNode {
   const server = useServer();
   const { showMenu } = useOverlays();
-  const createSwitcherItems = useSwitcherItems(dashboard?.id);
+  const createSwitcherItems = useSwitcherItems(dashboard?.id, server?.userIsAdmin ?? false);
   const adminItems = useAdminItems(dashboard);
+  const { hasRail } = useLayout();
   const isPillInline = useWindowDimensions().fontScale <= MAX_INLINE_PILL_FONT_SCALE;
   const title = dashboard?.title ?? GENERATED_TITLE;
+  const isTitleLarge = hasRail || title.length <= MAX_LARGE_TITLE_LENGTH;
 
   return (
     <>
@@ -98,7 +110,13 @@ export function DashboardBar({ dashboard, menuItems }: DashboardBarProps): React
             onPress={() => showMenu(server?.name ?? 'Dashboards', createSwitcherItems())}
             style={styles.titleButton}
           >
-            <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+            <Text
+              variant={isTitleLarge ? 'title' : 'appBar'}
+              role="heading"
+              numberOfLines={isTitleLarge ? 1 : 2}
+              maxFontSizeMultiplier={1.2}
+              style={styles.title}
+            >
               {title}
             </Text>
             <Icon name="chevron-down" />

@@ -64,26 +64,3 @@ export function useRepointCard(dashboardId: string | undefined): ((card: ViewCar
   );
   return isAdmin && dashboardId ? repointCard : undefined;
 }
-
-/** A refresh takes a new snapshot through a new socket, and lasts until that attempt ends. */
-export function useRefresh(): { isRefreshing: boolean; refresh(): void } {
-  const connection = useConnection();
-  const [isRefreshing, setRefreshing] = useState(false);
-
-  useEffect(() => {
-    if (!isRefreshing) return;
-    const finishWhenSettled = (): void => {
-      const status = connection.status.get();
-      const isAttemptRunning = status.state === 'connecting' || (status.state === 'offline' && !status.retryAtMs);
-      if (!isAttemptRunning) setRefreshing(false);
-    };
-    finishWhenSettled();
-    return connection.status.subscribe(finishWhenSettled);
-  }, [connection, isRefreshing]);
-
-  const refresh = useCallback(() => {
-    connection.reconnect();
-    setRefreshing(true);
-  }, [connection]);
-  return { isRefreshing, refresh };
-}

@@ -7,10 +7,11 @@ import { RegistrationBanner } from '../../servers';
 import { getColumnCount } from '../layout/rows';
 import { CardList, type CardListHandle } from './card-list';
 import { DashboardBar } from './dashboard-bar';
-import { useHomeOverview, useRefresh, useRepointCard, useSections, useSelectedDashboard } from './dashboard-hooks';
+import { useHomeOverview, useRepointCard, useSections, useSelectedDashboard } from './dashboard-hooks';
 import { DashboardPlaceholder } from './dashboard-placeholder';
 import { SectionPicker } from './section-picker';
 import { SummaryChips } from './summary-chips';
+import { useRefresh } from './use-refresh';
 
 /** The selected dashboard with its bar, banners and chips. `onOpen` must keep its identity. */
 export const DashboardPane = memo(function DashboardPane({ onOpen }: { onOpen(entityId: string): void }): ReactNode {
@@ -27,7 +28,8 @@ export const DashboardPane = memo(function DashboardPane({ onOpen }: { onOpen(en
   const columnCount = getColumnCount(measuredWidth ?? windowWidth, fontScale);
 
   const hasCards = sections !== null && sections.length > 0;
-  const canJump = hasCards && (!dashboard || sections.length > 1);
+  // The picker lists only sections that have a title.
+  const canJump = hasCards && (!dashboard || (sections.length > 1 && sections.some(({ title }) => title !== '')));
   const jumpTitle = dashboard ? 'Jump to section' : 'Jump to area';
 
   async function jumpToSection(): Promise<void> {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parseNumericState, presentEntity } from '../../../entities';
 import { useEntity, useHome } from '../../../runtime/hooks';
-import { Icon, Text } from '../../../ui';
+import { Icon, Text, useTheme } from '../../../ui';
 import type { HeaderRow } from '../layout/rows';
 
 function useReading(entityId = ''): string | null {
@@ -22,10 +22,11 @@ function Readings({ entityIds }: { entityIds: string[] }): ReactNode {
 }
 
 export function SectionHeader({ row: { title, icon, readingEntityIds } }: { row: HeaderRow }): ReactNode {
+  const { hasLargeFont } = useTheme();
   return (
-    <View style={styles.header}>
-      {icon && <Icon name={icon} size={22} />}
-      <Text variant="section" role="heading" numberOfLines={2} style={styles.title}>
+    <View style={[styles.header, hasLargeFont && styles.wrappingHeader]}>
+      {icon && !hasLargeFont && <Icon name={icon} size={22} />}
+      <Text variant="section" role="heading" style={hasLargeFont ? styles.wrappingTitle : styles.title}>
         {title}
       </Text>
       {readingEntityIds.length > 0 && <Readings entityIds={readingEntityIds} />}
@@ -37,10 +38,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     paddingHorizontal: 4,
     paddingTop: 12,
     paddingBottom: 8,
   },
   title: { flex: 1 },
+  // The readings move below a title that leaves them no room.
+  wrappingHeader: { flexWrap: 'wrap' },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });
