@@ -63,6 +63,8 @@ export function TextField({ label, hint, error, isDisabled, onBlur, ...inputProp
           aria-label={label}
           editable={!isDisabled}
           aria-disabled={isDisabled}
+          // At rest, a placeholder would look like an entered value.
+          placeholder={isFocused ? inputProps.placeholder : undefined}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
