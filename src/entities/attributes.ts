@@ -2,6 +2,18 @@ import type { EntityState } from './entity-state';
 
 type AttributeSource = Pick<EntityState, 'attributes'>;
 
+const INACTIVE_STATES = new Set(['off', 'standby', 'idle', 'closed', 'docked', 'disarmed', 'not_home']);
+
+/** Whether `state` says that a device is not in use, as opposed to an activity, a reading or an option. */
+export function isInactiveState(state: string): boolean {
+  return INACTIVE_STATES.has(state);
+}
+
+/** Whether `state` is one of the two that the hub reports in place of a value. */
+export function isMissingState(state: string): boolean {
+  return state === 'unavailable' || state === 'unknown';
+}
+
 /** An entity in the state `unknown` is available: the hub accepts its services. */
 export function isAvailable(entity: Pick<EntityState, 'state'>): boolean {
   return entity.state !== 'unavailable';

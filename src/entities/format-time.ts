@@ -17,6 +17,12 @@ export function formatAge(ageMs: number): string {
   return unit && unit.seconds > 1 ? `${Math.floor(ageMs / 1000 / unit.seconds)} ${unit.symbol}` : 'now';
 }
 
+/** Formats an elapsed time for use in a sentence: `just now`, `5 min ago`. */
+export function formatTimeAgo(ageMs: number): string {
+  const age = formatAge(ageMs);
+  return age === 'now' ? 'just now' : `${age} ago`;
+}
+
 /** Formats a duration in its largest unit and the next: `1 d 2 h`, `10 min`. */
 export function formatDuration(durationSeconds: number): string {
   const totalSeconds = Math.round(Math.abs(durationSeconds));

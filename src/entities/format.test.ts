@@ -1,5 +1,13 @@
 import { createDisplayContext, createTestEntity } from '../../test/support/entity-fixtures';
-import { formatAge, formatAttributeValue, formatDateTime, formatDuration, formatNumber, getShortName } from '.';
+import {
+  formatAge,
+  formatAttributeValue,
+  formatDateTime,
+  formatDuration,
+  formatNumber,
+  formatTimeAgo,
+  getShortName,
+} from '.';
 
 test.each([
   [-5000, 'now'],
@@ -9,6 +17,13 @@ test.each([
   [259_200_000, '3 d'],
 ])('formatAge(%i) is "%s"', (ageMs, expected) => {
   expect(formatAge(ageMs)).toBe(expected);
+});
+
+test.each([
+  [59_999, 'just now'],
+  [300_000, '5 min ago'],
+])('formatTimeAgo(%i) is "%s"', (ageMs, expected) => {
+  expect(formatTimeAgo(ageMs)).toBe(expected);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { isAvailable } from './attributes';
+import { isAvailable, isMissingState } from './attributes';
 import { getDomainDefinition } from './domains';
 import type { EntityState } from './entity-state';
 import { formatIdentifier } from './format-text';
@@ -22,7 +22,7 @@ export function formatState(entity: EntityState, state: string, context: Display
 
 /** Returns the tone of `state`, which can be a past state of `entity`. */
 export function getStateTone(entity: EntityState, state: string): Tone {
-  if (state === 'unavailable' || state === 'unknown') return 'neutral';
+  if (isMissingState(state)) return 'neutral';
   const definition = getDomainDefinition(entity.domain);
   return definition.getTone?.(entity, state) ?? getTableValue(definition.tones, state) ?? 'neutral';
 }

@@ -13,6 +13,16 @@ import {
   type DomainDefinition,
 } from './definition';
 
+/** The modes other than `off`, in the order in which they are offered. */
+export const HVAC_MODE_ICONS: Table<string> = {
+  heat: 'fire',
+  cool: 'snowflake',
+  heat_cool: 'sun-snowflake-variant',
+  auto: 'thermostat-auto',
+  dry: 'water-percent',
+  fan_only: 'fan',
+};
+
 const HVAC_ACTION_TONES: Table<Tone> = { heating: 'heat', preheating: 'heat', cooling: 'cool' };
 
 function formatTarget(entity: EntityState, locale: string): string | null {
@@ -25,7 +35,7 @@ function formatTarget(entity: EntityState, locale: string): string | null {
   return temperature === null ? null : formatDegrees(temperature, locale);
 }
 
-function getHvacAction(climate: EntityState): string | null {
+export function getHvacAction(climate: EntityState): string | null {
   return climate.state === 'off' ? null : getStringAttribute(climate, 'hvac_action');
 }
 
@@ -43,14 +53,7 @@ function getClimateSummary(climate: EntityState, stateLabel: string, context: Di
 export const CLIMATE: DomainDefinition = {
   label: 'Climate',
   icon: 'thermostat',
-  stateIcons: {
-    heat: 'fire',
-    cool: 'snowflake',
-    heat_cool: 'sun-snowflake-variant',
-    auto: 'thermostat-auto',
-    dry: 'water-percent',
-    fan_only: 'fan',
-  },
+  stateIcons: HVAC_MODE_ICONS,
   getStateLabel: (_, state) => (state === 'heat_cool' ? 'Heat/Cool' : undefined),
   getSummary: getClimateSummary,
   tones: { heat: 'heat', cool: 'cool', heat_cool: 'fan', auto: 'fan', dry: 'fan', fan_only: 'fan' },

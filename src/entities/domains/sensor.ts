@@ -63,12 +63,16 @@ function getBatteryIcon(state: string): string {
 }
 
 /** The hub's rule for a numeric sensor. Other digits, such as a postcode or a version, are text. */
-function isMeasurement(entity: EntityState, context: DisplayContext): boolean {
+export function isMeasurement(entity: EntityState, context: DisplayContext): boolean {
   return (
     getStringAttribute(entity, 'unit_of_measurement') !== null ||
     getStringAttribute(entity, 'state_class') !== null ||
     context.getDisplayEntry(entity.entityId)?.precision !== undefined
   );
+}
+
+export function isTemporalSensor(sensor: EntityState): boolean {
+  return TEMPORAL_CLASSES.has(getDeviceClass(sensor) ?? '');
 }
 
 /** Formats `state` as a number with the entity's unit, or returns null when it is not a measurement. */
@@ -95,9 +99,8 @@ export const SENSOR: DomainDefinition = {
     return deviceClass === 'battery' ? getBatteryIcon(sensor.state) : getTableValue(SENSOR_ICONS, deviceClass);
   },
   formatValue(sensor, state, context) {
-    const deviceClass = getDeviceClass(sensor) ?? '';
-    if (TEMPORAL_CLASSES.has(deviceClass)) return formatDateTime(state, context.locale);
-    const duration = deviceClass === 'duration' ? formatDurationState(sensor, state) : null;
+    if (isTemporalSensor(sensor)) return formatDateTime(state, context.locale);
+    const duration = getDeviceClass(sensor) === 'duration' ? formatDurationState(sensor, state) : null;
     return duration ?? formatMeasurementState(sensor, state, context);
   },
   // Only the states of an enum sensor are identifiers. Other text, such as a network name, is shown as reported.
