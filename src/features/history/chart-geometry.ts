@@ -1,5 +1,8 @@
 import type { ChartPoint } from './series';
 
+/** The average of equal values can differ from them by a rounding error, which is no range to draw. */
+const ROUNDING_TOLERANCE = 1e-10;
+
 export interface ChartScales {
   getX(timeMs: number): number;
   getY(value: number): number;
@@ -9,7 +12,7 @@ export interface ChartScales {
 export function getGridValues(min: number, max: number): [number, number, number] {
   // Most quantities that stay at zero, such as a power or a count, cannot be negative.
   if (min === 0 && max === 0) return [0, 1, 2];
-  if (min === max) return [min - 1, min, min + 1];
+  if (max - min <= Math.abs(min) * ROUNDING_TOLERANCE) return [min - 1, min, min + 1];
   const unit = 10 ** Math.floor(Math.log10((max - min) / 2));
   const low = Math.floor(min / unit) * unit;
   const step = Math.ceil((max - low) / 2 / unit) * unit;

@@ -123,5 +123,5 @@ export function HistorySection({ entityId }: { entityId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
-  message: { minHeight: BODY_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  message: { minHeight: BODY_HEIGHT, paddingVertical: 12, alignItems: 'center', justifyContent: 'center', gap: 8 },
 });

@@ -1,4 +1,11 @@
-import { type DisplayContext, type EntityState, getDeviceClass, getStringAttribute, isAvailable } from '../../entities';
+import {
+  type DisplayContext,
+  type EntityState,
+  getStringAttribute,
+  isAvailable,
+  isMeasurement,
+  isTemporalSensor,
+} from '../../entities';
 
 export interface NumericSource {
   kind: 'numeric';
@@ -17,7 +24,6 @@ const DOMAINS_WITHOUT_HISTORY = new Set([
   ...['date', 'time', 'datetime', 'input_datetime', 'text', 'input_text'],
   ...['ai_task', 'conversation', 'notify', 'stt', 'tts', 'wake_word'],
 ]);
-const TEMPORAL_SENSOR_CLASSES = new Set(['date', 'timestamp', 'uptime']);
 const MEASUREMENT_DOMAINS = new Set(['sensor', 'air_quality', 'geo_location']);
 const NUMERIC_DOMAINS = new Set(['number', 'input_number', 'counter']);
 const ATTRIBUTE_SOURCES = new Map([
@@ -30,7 +36,7 @@ const ATTRIBUTE_SOURCES = new Map([
 export function getHistorySource(entity: EntityState, context: DisplayContext): HistorySource | null {
   const { domain } = entity;
   if (DOMAINS_WITHOUT_HISTORY.has(domain)) return null;
-  if (domain === 'sensor' && TEMPORAL_SENSOR_CLASSES.has(getDeviceClass(entity) ?? '')) return null;
+  if (domain === 'sensor' && isTemporalSensor(entity)) return null;
 
   // An unavailable entity loses its attributes, but its history still has them.
   const attributeSource = ATTRIBUTE_SOURCES.get(domain);
@@ -38,10 +44,9 @@ export function getHistorySource(entity: EntityState, context: DisplayContext): 
     return { kind: 'numeric', ...attributeSource, isTotal: false };
   }
 
+  const isNumeric = NUMERIC_DOMAINS.has(domain) || (MEASUREMENT_DOMAINS.has(domain) && isMeasurement(entity, context));
+  if (!isNumeric) return { kind: 'timeline' };
   const unit = getStringAttribute(entity, 'unit_of_measurement');
   const stateClass = getStringAttribute(entity, 'state_class');
-  const hasPrecision = context.getDisplayEntry(entity.entityId)?.precision !== undefined;
-  const isMeasurement = MEASUREMENT_DOMAINS.has(domain) && (unit !== null || stateClass !== null || hasPrecision);
-  if (!isMeasurement && !NUMERIC_DOMAINS.has(domain)) return { kind: 'timeline' };
   return { kind: 'numeric', unit, isTotal: stateClass === 'total' || stateClass === 'total_increasing' };
 }

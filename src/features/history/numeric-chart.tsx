@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber } from '../../entities';
+import { appendUnit, formatNumber } from '../../entities';
 import { useHome } from '../../runtime/hooks';
 import { Icon, MIN_TARGET_SIZE, Text, useTheme } from '../../ui';
 import { useHubQuery } from '../controls';
@@ -20,11 +20,6 @@ const STOP_COUNT = 48;
 /** The most digits that `formatNumber` shows without a precision. */
 const DEFAULT_PRECISION = 2;
 const COMPARISON_STALE_TIME_MS = 15 * 60_000;
-
-function appendUnit(text: string, unit: string | null): string {
-  if (!unit) return text;
-  return unit === '°' ? `${text}°` : `${text} ${unit}`;
-}
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (

@@ -136,12 +136,27 @@ test.each([
   expect(getGridValues(min, max)).toEqual(expected);
 });
 
+test('the gridlines of a constant value ignore the rounding error of its average', () => {
+  const average = (0.1 + 0.1 + 0.1) / 3;
+
+  expect(getGridValues(0.1, average)).toEqual([-0.9, 0.1, 1.1]);
+});
+
 describe('createTimeline', () => {
   test('the totals add up each state until the end of the range', () => {
     expect(createTimeline(createRows(['on', 'off', 'on']), RANGE)?.totals).toEqual([
       { state: 'on', durationMs: 160_000 },
       { state: 'off', durationMs: 80_000 },
     ]);
+  });
+
+  test('a state that has just begun gets a visible bar inside the range', () => {
+    const rows = [
+      { s: 'off', lu: 0 },
+      { s: 'on', lu: 239.99 },
+    ];
+
+    expect(createTimeline(rows, RANGE)?.periods.at(-1)?.bar).toEqual({ startMs: 239_000, endMs: 240_000 });
   });
 
   test('a brief state gets a visible bar and keeps its true duration', () => {

@@ -1,7 +1,16 @@
 import { Canvas, Rect } from '@shopify/react-native-skia';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type EntityState, formatDuration, formatPercent, formatState, getStateTone, type Tone } from '../../entities';
+import {
+  type EntityState,
+  formatDuration,
+  formatPercent,
+  formatState,
+  getStateTone,
+  isInactiveState,
+  isMissingState,
+  type Tone,
+} from '../../entities';
 import { useHome } from '../../runtime/hooks';
 import { ACCENTS, MIN_TARGET_SIZE, Text, type Theme, useTheme } from '../../ui';
 import type { TimelineHistory } from './load-history';
@@ -9,22 +18,20 @@ import { formatMoment, type Period } from './periods';
 import { ScrubArea, ScrubLabel, useTimeScale } from './scrubber';
 
 const MAX_LEGEND_ROW_COUNT = 8;
-const OUTAGE_STATES = new Set(['unavailable', 'unknown']);
-const INACTIVE_STATES = new Set(['off', 'closed', 'idle', 'standby', 'docked', 'disarmed', 'not_home']);
+const NO_BREAK_SPACE = '\u00A0';
 const SPARE_TONES: Tone[] = ['cool', 'secure', 'media', 'heat', 'fan', 'on', 'transition', 'alert'];
 
 /** Gives each state its tone on a card. A state without one, or whose tone is taken, gets a spare tone. */
-function assignColors(entity: EntityState, states: string[], theme: Theme): Map<string, string> {
-  const { colors, isHighContrast } = theme;
+function assignColors(entity: EntityState, states: string[], { colors }: Theme): Map<string, string> {
   const usedTones = new Set<Tone>();
   function selectColor(state: string): string {
-    if (OUTAGE_STATES.has(state)) return colors.card;
+    if (isMissingState(state)) return colors.card;
     const ownTone = getStateTone(entity, state);
-    if (ownTone === 'neutral' && INACTIVE_STATES.has(state)) return colors.raised;
+    if (ownTone === 'neutral' && isInactiveState(state)) return colors.raised;
     const tone = [ownTone, ...SPARE_TONES].find((candidate) => candidate !== 'neutral' && !usedTones.has(candidate));
     if (!tone) return colors.secondaryText;
     usedTones.add(tone);
-    return isHighContrast ? colors.tones[tone].text : ACCENTS[tone];
+    return ACCENTS[tone];
   }
   return new Map(states.map((state) => [state, selectColor(state)]));
 }
@@ -50,9 +57,9 @@ export function TimelineChart({ entity, history, period }: TimelineChartProps): 
   );
   const recordedMs = totals.reduce((sum, { durationMs }) => sum + durationMs, 0);
   const describeDuration = (state: string, durationMs: number): string =>
-    `${formatState(entity, state, home)} for ${formatDuration(durationMs / 1000)}`;
+    `${formatState(entity, state, home)} for ${formatDuration(durationMs / 1000).replaceAll(' ', NO_BREAK_SPACE)}`;
   const selected = scrubMs === null ? undefined : periods.filter(({ bar }) => bar.startMs <= scrubMs).at(-1);
-  const headline = totals.find(({ state }) => !INACTIVE_STATES.has(state) && !OUTAGE_STATES.has(state)) ?? totals[0];
+  const headline = totals.find(({ state }) => !isInactiveState(state) && !isMissingState(state)) ?? totals[0];
   const border = { borderColor: theme.colors.divider };
 
   return (
@@ -93,6 +100,17 @@ export function TimelineChart({ entity, history, period }: TimelineChartProps): 
                   color={stateColors.get(state)}
                 />
               ))}
+              {theme.isHighContrast &&
+                periods.map(({ bar }) => (
+                  <Rect
+                    key={bar.startMs}
+                    x={scale(bar.startMs) - 1}
+                    y={0}
+                    width={1}
+                    height={MIN_TARGET_SIZE}
+                    color={theme.colors.text}
+                  />
+                ))}
             </Canvas>
           </View>
         </ScrubArea>
@@ -124,7 +142,8 @@ export function TimelineChart({ entity, history, period }: TimelineChartProps): 
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  track: { borderRadius: 12, borderWidth: 1, overflow: 'hidden' },
+  // The border lies outside the plot's width, so that it covers no bar.
+  track: { marginHorizontal: -1, borderRadius: 8, borderWidth: 1, overflow: 'hidden' },
   swatch: { width: 16, height: 16, borderRadius: 5, borderWidth: 1 },
   legendRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   stateLabel: { flex: 1 },

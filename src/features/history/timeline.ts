@@ -16,6 +16,17 @@ export interface Timeline {
   totals: { state: string; durationMs: number }[];
 }
 
+/** The current state has no room after the end of the range, so its bar widens backwards, over the bars before it. */
+function appendCurrentPeriod(
+  periods: StatePeriod[],
+  current: Omit<StatePeriod, 'bar'>,
+  minBarMs: number,
+): StatePeriod[] {
+  const freeStartMs = Math.max(current.startMs, periods.at(-1)?.bar.endMs ?? -Infinity);
+  const bar = { startMs: Math.min(freeStartMs, current.endMs - minBarMs), endMs: current.endMs };
+  return [...periods.filter((period) => period.bar.startMs < bar.startMs), { ...current, bar }];
+}
+
 /** Returns null when `rows` holds no state. */
 export function createTimeline(rows: StateRows, range: TimeRange): Timeline | null {
   const minBarSeconds = (range.endMs - range.startMs) / 1000 / MAX_PERIOD_COUNT;
@@ -47,9 +58,9 @@ export function createTimeline(rows: StateRows, range: TimeRange): Timeline | nu
 
   const endSeconds = range.endMs / 1000;
   durationsByState[state] = (durationsByState[state] ?? 0) + (endSeconds - startSeconds);
-  addPeriod(state, endSeconds);
+  const currentPeriod = { state, startMs: startSeconds * 1000, endMs: range.endMs };
   const totals = Object.entries(durationsByState)
     .map(([totalState, durationSeconds]) => ({ state: totalState, durationMs: durationSeconds * 1000 }))
     .sort((first, second) => second.durationMs - first.durationMs);
-  return { periods, totals };
+  return { periods: appendCurrentPeriod(periods, currentPeriod, minBarSeconds * 1000), totals };
 }
