@@ -109,6 +109,10 @@ export const scenes: Scene[] = [
       await openEntity(context, 'weather.home');
       await capture('entity-forecast', page.getByLabel(/chance of precipitation/).nth(1));
 
+      await openEntity(context, 'update.doorbell_firmware');
+      hub.setState('update.doorbell_firmware', 'on', { in_progress: true, update_percentage: 40 });
+      await capture('entity-update-installing', page.getByText('Installing', { exact: true }));
+
       await navigate('/entity/light.removed');
       await page.getByText('No longer on your hub').waitFor();
       await capture('entity-missing');

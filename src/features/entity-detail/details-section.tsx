@@ -55,6 +55,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   rows: { paddingHorizontal: SPACING.margin, paddingBottom: 4 },
-  row: { paddingVertical: 11, borderTopWidth: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.margin },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+  row: {
+    paddingVertical: 11,
+    borderTopWidth: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.margin,
+  },
+  value: { flexShrink: 1 },
 });

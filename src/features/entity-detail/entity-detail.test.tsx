@@ -92,6 +92,36 @@ test('a cover offers only the services that it supports', async () => {
   expect(screen.queryByText(/^Tilt/)).toBeNull();
 });
 
+test.each([
+  ['vacuum.robot', 'start'],
+  ['lawn_mower.garden', 'start_mowing'],
+])('Start on %s calls %s', async (entityId, service) => {
+  const { hub } = await openEntity(entityId);
+
+  await pressControl('Start');
+
+  await waitUntil(() => expect(hub.serviceCalls).toMatchObject([{ service }]));
+});
+
+test("a fan's switch turns its oscillation on", async () => {
+  const { hub } = await openEntity('fan.bedroom');
+
+  await pressControl('Oscillate', 'switch');
+
+  await waitUntil(() => expect(hub.getState('fan.bedroom')?.attributes.oscillating).toBe(true));
+});
+
+test("a group's members after the first 20 appear with Show more", async () => {
+  const { hub } = await openEntity('group.entrance');
+  const memberIds = Array.from({ length: 21 }, (_, index) => `lock.door_${index + 1}`);
+  hub.setState('group.entrance', 'locked', { entity_id: memberIds });
+  await screen.findByText('lock.door_20');
+
+  await pressControl('Show more');
+
+  expect(await screen.findByText('lock.door_21')).toBeOnTheScreen();
+});
+
 test('the alarm disarms with the code from the keypad', async () => {
   const { hub } = await openEntity('alarm_control_panel.home');
 

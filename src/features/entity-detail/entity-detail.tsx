@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type EntityState, getShortName } from '../../entities';
-import { useRuntime } from '../../runtime/context';
 import {
   useCanControl,
   useConnection,
@@ -12,6 +11,7 @@ import {
 } from '../../runtime/hooks';
 import { EmptyState, IconButton, Notice, Screen, Skeleton, SPACING, useOverlays } from '../../ui';
 import { ConnectionBanner } from '../controls';
+import { useOpenHubPage } from '../devices';
 import { FavouriteButton } from '../favourites';
 import { HistorySection } from '../history';
 import { DetailProvider } from './detail-context';
@@ -25,16 +25,15 @@ export interface EntityDetailProps {
 }
 
 function MenuButton({ entity }: { entity: EntityState }): ReactNode {
-  const { device } = useRuntime().platform;
-  const session = useObservable(useConnection().session);
-  const { showMenu, runReportingErrors } = useOverlays();
-  const webUrl = session && `${session.address.url}/?more-info-entity-id=${encodeURIComponent(entity.entityId)}`;
+  const isConnected = useObservable(useConnection().session) !== null;
+  const openHubPage = useOpenHubPage();
+  const { showMenu } = useOverlays();
   const webItem = {
     title: "Open on your hub's web page",
-    subtitle: webUrl ? 'Rename it or change its settings there' : 'Needs a connection to your hub',
+    subtitle: isConnected ? 'Rename it or change its settings there' : 'Needs a connection to your hub',
     icon: 'open-in-new',
-    isDisabled: !webUrl,
-    onPress: () => webUrl && void runReportingErrors(() => device.openBrowser(webUrl)),
+    isDisabled: !isConnected,
+    onPress: () => openHubPage(`/?more-info-entity-id=${encodeURIComponent(entity.entityId)}`),
   };
   return (
     <IconButton icon="dots-vertical" label="More options" onPress={() => showMenu(entity.friendlyName, [webItem])} />

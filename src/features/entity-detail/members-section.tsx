@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { getStringListAttribute } from '../../entities';
 import { useConnection } from '../../runtime/hooks';
-import { Button } from '../../ui';
 import { EntityRow } from '../entity-browser';
 import { ListCard } from './controls/cards';
+import { PagedRows } from './controls/paged-rows';
 import { useDetail } from './detail-context';
 
 const PAGE_SIZE = 20;
@@ -13,7 +13,6 @@ const PAGE_SIZE = 20;
 export function MembersSection(): ReactNode {
   const { entity } = useDetail();
   const connection = useConnection();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const isZone = entity.domain === 'zone';
   const memberIds = useMemo(
     () => [...new Set(getStringListAttribute(entity, isZone ? 'persons' : 'entity_id'))],
@@ -28,12 +27,13 @@ export function MembersSection(): ReactNode {
 
   return (
     <ListCard title={isZone ? 'People here' : 'Members'}>
-      {memberIds.slice(0, visibleCount).map((entityId) => (
-        <EntityRow key={entityId} entityId={entityId} hasChevron onPress={() => openMember(entityId)} />
-      ))}
-      {memberIds.length > visibleCount && (
-        <Button variant="text" label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      <PagedRows
+        items={memberIds}
+        pageSize={PAGE_SIZE}
+        renderItem={(entityId) => (
+          <EntityRow key={entityId} entityId={entityId} hasChevron onPress={() => openMember(entityId)} />
+        )}
+      />
     </ListCard>
   );
 }

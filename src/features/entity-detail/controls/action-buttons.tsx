@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createServiceCall, getServiceLabel, hasFeature, type ServiceCall } from '../../../entities';
+import { createServiceCall, getServiceLabel, hasFeature, isMissingState, type ServiceCall } from '../../../entities';
 import { Button, type ButtonVariant, SPACING } from '../../../ui';
 import { useDetail } from '../detail-context';
 
@@ -38,16 +38,21 @@ export function ServiceButton(props: ServiceButtonProps): ReactNode {
   );
 }
 
+/** Whether a device in `state` has to be turned on before it can be used. */
+export function isPoweredOff(state: string): boolean {
+  return state === 'off' || state === 'standby' || isMissingState(state);
+}
+
 /** Turns the entity on when it is off, and off otherwise. */
 export function PowerButton({ onFeature, offFeature }: { onFeature?: number; offFeature?: number }): ReactNode {
-  const isOff = ['off', 'standby', 'unknown', 'unavailable'].includes(useDetail().entity.state);
+  const isOff = isPoweredOff(useDetail().entity.state);
   return (
     <ServiceButton icon="power" service={isOff ? 'turn_on' : 'turn_off'} feature={isOff ? onFeature : offFeature} />
   );
 }
 
 const styles = StyleSheet.create({
-  // Three buttons then fit one line at 360 dp.
-  button: { paddingHorizontal: 15 },
+  // Three buttons then fit one line at 360 dp, also with their high-contrast borders.
+  button: { paddingHorizontal: 13 },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center', gap: SPACING.gap },
 });

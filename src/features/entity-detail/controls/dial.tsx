@@ -64,6 +64,7 @@ export function DialFace({ tone, progress = 0, children }: DialFaceProps): React
 
 /** The arc of one target. The part between the measured value and the target is saturated. */
 function TargetArc({ target, currentFraction }: { target: DialTarget; currentFraction: number | null }): ReactNode {
+  const { colors, isHighContrast } = useTheme();
   const { adjustment, tone, direction } = target;
   const { gesture, fraction } = useDrag(adjustment, 'free', (event, startFraction, lastFraction) => {
     'worklet';
@@ -94,7 +95,7 @@ function TargetArc({ target, currentFraction }: { target: DialTarget; currentFra
       </View>
       <GestureDetector gesture={gesture}>
         <Animated.View {...getSliderProps(adjustment)} style={[styles.thumbTarget, thumbStyle]}>
-          <View style={[styles.thumb, { borderColor: ACCENTS[tone] }]} />
+          <View style={[styles.thumb, { borderColor: isHighContrast ? colors.text : ACCENTS[tone] }]} />
         </Animated.View>
       </GestureDetector>
     </>

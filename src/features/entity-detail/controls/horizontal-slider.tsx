@@ -8,6 +8,7 @@ import {
   DISABLED_STYLE,
   getTrackColor,
   MIN_TARGET_SIZE,
+  ON_ACCENT_COLOR,
   Text,
   THUMB_COLOR,
   THUMB_SHADOW,
@@ -54,7 +55,7 @@ export function HorizontalSlider({
   thickness = 'thick',
   hasCaption = true,
 }: HorizontalSliderProps): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isHighContrast } = useTheme();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const height = TRACK_HEIGHTS[thickness];
   const travelWidth = width - height;
@@ -93,7 +94,14 @@ export function HorizontalSlider({
               {gradient && <GradientFill colors={gradient} />}
               {adjustment.value !== null && (
                 <Animated.View style={[styles.fill, !gradient && { backgroundColor: accent }, fillStyle]}>
-                  <View style={[styles.thumb, { width: thumbSize, height: thumbSize }, gradient && styles.ring]} />
+                  <View
+                    style={[
+                      styles.thumb,
+                      { width: thumbSize, height: thumbSize },
+                      gradient && styles.ring,
+                      isHighContrast && styles.outlinedThumb,
+                    ]}
+                  />
                 </Animated.View>
               )}
             </View>
@@ -120,4 +128,5 @@ const styles = StyleSheet.create({
   },
   thumb: { borderRadius: TRACK_HEIGHTS.thick / 2, backgroundColor: THUMB_COLOR },
   ring: { backgroundColor: 'transparent', borderWidth: 4, borderColor: THUMB_COLOR, boxShadow: THUMB_SHADOW },
+  outlinedThumb: { boxShadow: `0 0 0 2px ${ON_ACCENT_COLOR}` },
 });

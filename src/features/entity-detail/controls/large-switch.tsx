@@ -30,6 +30,7 @@ export function LargeSwitch({ label, isOn, onToggle }: LargeSwitchProps): ReactN
   const { presentation, isDisabled } = useDetail();
   const accent = ACCENTS[presentation.tone];
   const trackColor = presentation.tone === 'neutral' ? colors.raised : getTrackColor(accent);
+  const padding = PADDING - (outline.borderWidth ?? 0);
   const knobStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isOn ? 0 : TRAVEL_HEIGHT, { duration: DURATION_MS.change }) }],
   }));
@@ -40,7 +41,7 @@ export function LargeSwitch({ label, isOn, onToggle }: LargeSwitchProps): ReactN
       aria-checked={isOn}
       disabled={isDisabled || !onToggle}
       onPress={() => onToggle?.()}
-      style={[styles.track, { backgroundColor: trackColor }, outline, isDisabled && DISABLED_STYLE]}
+      style={[styles.track, { padding, backgroundColor: trackColor }, outline, isDisabled && DISABLED_STYLE]}
     >
       <Animated.View style={[styles.knob, { backgroundColor: accent }, outline, knobStyle]}>
         <Icon name={presentation.icon} size={36} color={ON_ACCENT_COLOR} />
@@ -50,7 +51,7 @@ export function LargeSwitch({ label, isOn, onToggle }: LargeSwitchProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  track: { ...LARGE_CONTROL_SHAPE, padding: PADDING, alignSelf: 'center' },
+  track: { ...LARGE_CONTROL_SHAPE, alignSelf: 'center' },
   knob: {
     height: KNOB_HEIGHT,
     borderRadius: LARGE_CONTROL_SHAPE.borderRadius - PADDING,

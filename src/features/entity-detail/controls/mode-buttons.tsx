@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { DISABLED_STYLE, Icon, SPACING, Text, Touchable, useTheme } from '../../../ui';
 import { useDetail } from '../detail-context';
-
-const MAX_SINGLE_ROW_COUNT = 4;
 
 export interface Mode {
   label: string;
@@ -12,15 +10,21 @@ export interface Mode {
   onSelect(): void;
 }
 
+/** Sets the most columns. A long label can still widen its button. */
+function getMinWidth(modeCount: number, hasLargeFont: boolean): DimensionValue {
+  if (hasLargeFont && modeCount > 3) return '48%';
+  return modeCount === 5 || modeCount === 6 ? '30%' : '22%';
+}
+
 /** A grid of exclusive modes. The selected one has the colour of the entity's state. */
 export function ModeButtons({ label, modes }: { label: string; modes: readonly Mode[] }): ReactNode {
-  const { colors, outline, isHighContrast } = useTheme();
+  const { colors, outline, isHighContrast, hasLargeFont } = useTheme();
   const { presentation, isDisabled } = useDetail();
   const selectedColors =
     presentation.tone === 'neutral'
       ? { fill: colors.primaryContainer, text: colors.onPrimaryContainer }
       : colors.tones[presentation.tone];
-  const isThreeColumns = modes.length > MAX_SINGLE_ROW_COUNT && modes.length <= 6;
+  const minWidth = getMinWidth(modes.length, hasLargeFont);
   if (modes.length === 0) return null;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.grid, isDisabled && DISABLED_STYLE]}>
@@ -34,7 +38,7 @@ export function ModeButtons({ label, modes }: { label: string; modes: readonly M
             aria-checked={mode.isSelected}
             disabled={isDisabled}
             onPress={mode.onSelect}
-            style={[styles.mode, { backgroundColor: fill, minWidth: isThreeColumns ? '30%' : '22%' }, outline]}
+            style={[styles.mode, { backgroundColor: fill, minWidth }, outline]}
           >
             <Icon name={mode.icon} color={text} />
             <Text variant="label" color={text} isCentered style={mode.isSelected && isHighContrast && styles.underline}>

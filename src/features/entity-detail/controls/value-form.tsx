@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, SPACING, Surface, TextField, type TextFieldProps, useDiscardGuard } from '../../../ui';
+import { Button, SPACING, Surface, TextField, type TextFieldProps, useDiscardGuard, useTheme } from '../../../ui';
 import { useDetail } from '../detail-context';
 import type { ParsedInput } from '../input-parsing';
 
@@ -24,6 +24,7 @@ export function ValueForm<T>({
   onSubmit,
   ...field
 }: ValueFormProps<T>): ReactNode {
+  const { hasLargeFont } = useTheme();
   const { isDisabled } = useDetail();
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string>();
@@ -43,8 +44,8 @@ export function ValueForm<T>({
   }
 
   return (
-    <Surface isPadded style={styles.form}>
-      <View style={styles.field}>
+    <Surface isPadded style={!hasLargeFont && styles.row}>
+      <View style={!hasLargeFont && styles.field}>
         <TextField
           {...field}
           value={text}
@@ -59,7 +60,7 @@ export function ValueForm<T>({
         />
       </View>
       <Button
-        style={styles.button}
+        style={!hasLargeFont && styles.button}
         variant="tonal"
         label={buttonLabel}
         isBusy={isBusy}
@@ -72,8 +73,8 @@ export function ValueForm<T>({
 }
 
 const styles = StyleSheet.create({
-  form: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
   field: { flex: 1 },
-  // The field reserves this space for its floating label.
+  // Centres the button on the input, whatever hint or error is below that.
   button: { marginTop: 7 },
 });

@@ -21,7 +21,7 @@ function getPointFraction({ y }: { y: number }): number {
 }
 
 export function VerticalSlider({ adjustment, accent }: { adjustment: Adjustment; accent: string }): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isHighContrast } = useTheme();
   const { icon } = useDetail().presentation;
   const { gesture, fraction } = useDrag(adjustment, 'free', getPointFraction);
   const gestures = useCompetingGestures(gesture, useTrackTap(adjustment, getPointFraction));
@@ -31,6 +31,7 @@ export function VerticalSlider({ adjustment, accent }: { adjustment: Adjustment;
   const sliderProps = getSliderProps(adjustment);
   const fillHeight = ((sliderProps['aria-valuenow'] ?? 0) / 100) * HEIGHT;
   const trackColor = fillHeight === 0 ? colors.raised : getTrackColor(accent);
+  const levelLine = { borderTopWidth: 2, borderColor: colors.text };
   return (
     <View style={styles.row}>
       <StepButton adjustment={adjustment} direction={-1} />
@@ -40,7 +41,7 @@ export function VerticalSlider({ adjustment, accent }: { adjustment: Adjustment;
           collapsable={false}
           style={[styles.track, { backgroundColor: trackColor }, outline, adjustment.isDisabled && DISABLED_STYLE]}
         >
-          <Animated.View style={[styles.fill, { backgroundColor: accent }, fillStyle]}>
+          <Animated.View style={[styles.fill, { backgroundColor: accent }, isHighContrast && levelLine, fillStyle]}>
             <Animated.View style={[styles.handle, handleStyle]} />
           </Animated.View>
           {fillHeight === 0 && (

@@ -5,6 +5,7 @@ import {
   getNumberAttribute,
   getStringListAttribute,
   hasFeature,
+  HVAC_MODE_ICONS,
 } from '../../../entities';
 import { Surface } from '../../../ui';
 import { HorizontalSlider } from '../controls/horizontal-slider';
@@ -15,15 +16,7 @@ import { useHumidityAdjustment } from './humidifier';
 import { TemperatureDial, TemperatureRangeDial, TemperatureReading } from './temperature-dial';
 
 /** In the order of the buttons. */
-const MODE_ICONS = {
-  off: 'power',
-  heat: 'fire',
-  cool: 'snowflake',
-  heat_cool: 'sun-snowflake-variant',
-  auto: 'thermostat-auto',
-  dry: 'water-percent',
-  fan_only: 'fan',
-};
+const MODE_ICONS = { off: 'power', ...HVAC_MODE_ICONS };
 
 /** Each has the attributes `<valueName>` and `<valueName>s`, and the service `set_<valueName>`. */
 const SETTINGS = [

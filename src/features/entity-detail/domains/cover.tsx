@@ -54,8 +54,8 @@ function TiltCard(): ReactNode {
       {hasFeature(entity, tiltPosition) && <HorizontalSlider adjustment={tilt} hasCaption={false} />}
       <ActionRow>
         <ServiceButton service="open_cover_tilt" feature={openTilt} />
-        <ServiceButton service="close_cover_tilt" feature={closeTilt} />
         <ServiceButton service="stop_cover_tilt" feature={stopTilt} />
+        <ServiceButton service="close_cover_tilt" feature={closeTilt} />
       </ActionRow>
     </Card>
   );

@@ -7,8 +7,9 @@ import {
   getStringAttribute,
   hasFeature,
 } from '../../../entities';
-import { ACCENTS, Surface, SwitchRow } from '../../../ui';
+import { ACCENTS } from '../../../ui';
 import { ActionRow, PowerButton } from '../controls/action-buttons';
+import { FeatureSwitch } from '../controls/feature-switch';
 import { Hero, StateHeader } from '../controls/hero';
 import { AttributeOptionRow } from '../controls/option-row';
 import { useAdjustment } from '../controls/use-adjustment';
@@ -39,7 +40,7 @@ function SpeedControl(): ReactNode {
 }
 
 export function FanControls(): ReactNode {
-  const { entity, isDisabled, callService } = useDetail();
+  const { entity, callService } = useDetail();
   return (
     <>
       {hasFeature(entity, FAN_FEATURES.speed) ? <SpeedControl /> : <SwitchControls />}
@@ -51,28 +52,20 @@ export function FanControls(): ReactNode {
         service="set_preset_mode"
         feature={FAN_FEATURES.preset}
       />
-      {hasFeature(entity, FAN_FEATURES.oscillate) && (
-        <Surface>
-          <SwitchRow
-            title="Oscillate"
-            icon="arrow-oscillating"
-            isOn={getBooleanAttribute(entity, 'oscillating') === true}
-            isDisabled={isDisabled}
-            onChange={(oscillating) => void callService('oscillate', { oscillating })}
-          />
-        </Surface>
-      )}
-      {hasFeature(entity, FAN_FEATURES.direction) && (
-        <Surface>
-          <SwitchRow
-            title="Reverse direction"
-            icon="rotate-left"
-            isOn={getStringAttribute(entity, 'direction') === 'reverse'}
-            isDisabled={isDisabled}
-            onChange={(isOn) => void callService('set_direction', { direction: isOn ? 'reverse' : 'forward' })}
-          />
-        </Surface>
-      )}
+      <FeatureSwitch
+        title="Oscillate"
+        icon="arrow-oscillating"
+        isOn={getBooleanAttribute(entity, 'oscillating') === true}
+        feature={FAN_FEATURES.oscillate}
+        onChange={(oscillating) => void callService('oscillate', { oscillating })}
+      />
+      <FeatureSwitch
+        title="Reverse direction"
+        icon="rotate-left"
+        isOn={getStringAttribute(entity, 'direction') === 'reverse'}
+        feature={FAN_FEATURES.direction}
+        onChange={(isOn) => void callService('set_direction', { direction: isOn ? 'reverse' : 'forward' })}
+      />
     </>
   );
 }

@@ -37,6 +37,7 @@ function ForecastRow({ period, type, range }: { period: ForecastPeriod; type: Fo
     [templow, temperature].map(formatTemperature).filter(Boolean).join(' to '),
     rainText && `${rainText} chance of precipitation`,
   ];
+  const temperatureStyle = [styles.temperature, hasLargeFont && styles.largeTemperature];
   const startFraction = getFraction(templow ?? temperature ?? range.min, range);
   const endFraction = getFraction(temperature ?? range.min, range);
   return (
@@ -50,7 +51,7 @@ function ForecastRow({ period, type, range }: { period: ForecastPeriod; type: Fo
           {rainText}
         </Text>
       </View>
-      <Text isSecondary style={styles.temperature}>
+      <Text isSecondary style={temperatureStyle}>
         {formatTemperature(templow)}
       </Text>
       {!hasLargeFont && (
@@ -60,7 +61,7 @@ function ForecastRow({ period, type, range }: { period: ForecastPeriod; type: Fo
           <View style={{ flex: 1 - endFraction }} />
         </View>
       )}
-      <Text variant="name" style={styles.temperature}>
+      <Text variant="name" style={temperatureStyle}>
         {formatTemperature(temperature)}
       </Text>
     </View>
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
   name: { flex: 3 },
   condition: { flex: 3, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   temperature: { minWidth: 32, textAlign: 'right' },
+  largeTemperature: { minWidth: 52 },
   track: { flex: 4, height: 8, borderRadius: 4, flexDirection: 'row' },
   bar: { minWidth: 8, borderRadius: 4, backgroundColor: ACCENTS.transition },
 });

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { type EntityState, getStringAttribute, MEDIA_PLAYER_FEATURES as FEATURES } from '../../../entities';
 import { Text } from '../../../ui';
 import { HubImage } from '../../controls';
-import { ActionRow, PowerButton, ServiceButton } from '../controls/action-buttons';
+import { ActionRow, isPoweredOff, PowerButton, ServiceButton } from '../controls/action-buttons';
 import { Hero, StateBadge, StateHeader } from '../controls/hero';
 import { AttributeOptionRow } from '../controls/option-row';
 import { useDetail } from '../detail-context';
 import { SeekBar, TransportButtons, VolumeCard } from './media-transport';
 
 const ARTWORK_SIZE = 240;
-const INACTIVE_STATES = ['off', 'standby', 'unavailable', 'unknown'];
 const SUBTITLE_ATTRIBUTES = ['media_artist', 'media_series_title', 'media_channel', 'app_name'];
 
 function getSubtitle(player: EntityState): string | undefined {
@@ -43,7 +42,7 @@ function NowPlaying({ title }: { title: string }): ReactNode {
 
 export function MediaPlayerControls(): ReactNode {
   const { entity } = useDetail();
-  const isActive = !INACTIVE_STATES.includes(entity.state);
+  const isActive = !isPoweredOff(entity.state);
   const title = isActive ? getStringAttribute(entity, 'media_title') : null;
   return (
     <>

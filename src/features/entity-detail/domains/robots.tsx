@@ -5,25 +5,42 @@ import { Hero, StateBadge, StateHeader } from '../controls/hero';
 import { AttributeOptionRow } from '../controls/option-row';
 import { useDetail } from '../detail-context';
 
-export function VacuumControls(): ReactNode {
+interface RobotHeroProps {
+  /** The state in which Pause replaces Start. */
+  workingState: string;
+  startService: string;
+  features: { start: number; pause: number; stop: number };
+  /** Further buttons. */
+  children: ReactNode;
+}
+
+function RobotHero({ workingState, startService, features, children }: RobotHeroProps): ReactNode {
   const { state } = useDetail().entity;
   return (
+    <Hero>
+      <StateBadge size={220} />
+      <StateHeader />
+      <ActionRow>
+        {state === workingState ? (
+          <ServiceButton service="pause" icon="pause" variant="filled" feature={features.pause} />
+        ) : (
+          <ServiceButton service={startService} icon="play" variant="filled" feature={features.start} />
+        )}
+        <ServiceButton service="stop" icon="stop" feature={features.stop} />
+        {children}
+      </ActionRow>
+    </Hero>
+  );
+}
+
+export function VacuumControls(): ReactNode {
+  return (
     <>
-      <Hero>
-        <StateBadge size={220} />
-        <StateHeader />
-        <ActionRow>
-          {state === 'cleaning' ? (
-            <ServiceButton service="pause" icon="pause" variant="filled" feature={VACUUM_FEATURES.pause} />
-          ) : (
-            <ServiceButton service="start" icon="play" variant="filled" feature={VACUUM_FEATURES.start} />
-          )}
-          <ServiceButton service="stop" icon="stop" feature={VACUUM_FEATURES.stop} />
-          <ServiceButton service="return_to_base" icon="home-import-outline" feature={VACUUM_FEATURES.returnHome} />
-          <ServiceButton service="clean_spot" icon="target" feature={VACUUM_FEATURES.cleanSpot} />
-          <ServiceButton service="locate" icon="map-marker-outline" feature={VACUUM_FEATURES.locate} />
-        </ActionRow>
-      </Hero>
+      <RobotHero workingState="cleaning" startService="start" features={VACUUM_FEATURES}>
+        <ServiceButton service="return_to_base" icon="home-import-outline" feature={VACUUM_FEATURES.returnHome} />
+        <ServiceButton service="clean_spot" icon="target" feature={VACUUM_FEATURES.cleanSpot} />
+        <ServiceButton service="locate" icon="map-marker-outline" feature={VACUUM_FEATURES.locate} />
+      </RobotHero>
       <AttributeOptionRow
         title="Suction"
         icon="fan"
@@ -37,20 +54,9 @@ export function VacuumControls(): ReactNode {
 }
 
 export function LawnMowerControls(): ReactNode {
-  const { state } = useDetail().entity;
   return (
-    <Hero>
-      <StateBadge size={220} />
-      <StateHeader />
-      <ActionRow>
-        {state === 'mowing' ? (
-          <ServiceButton service="pause" icon="pause" variant="filled" feature={LAWN_MOWER_FEATURES.pause} />
-        ) : (
-          <ServiceButton service="start_mowing" icon="play" variant="filled" feature={LAWN_MOWER_FEATURES.start} />
-        )}
-        <ServiceButton service="stop" icon="stop" feature={LAWN_MOWER_FEATURES.stop} />
-        <ServiceButton service="dock" icon="home-import-outline" feature={LAWN_MOWER_FEATURES.dock} />
-      </ActionRow>
-    </Hero>
+    <RobotHero workingState="mowing" startService="start_mowing" features={LAWN_MOWER_FEATURES}>
+      <ServiceButton service="dock" icon="home-import-outline" feature={LAWN_MOWER_FEATURES.dock} />
+    </RobotHero>
   );
 }

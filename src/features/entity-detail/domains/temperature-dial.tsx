@@ -4,6 +4,7 @@ import {
   formatAttributeValue,
   formatDegrees,
   formatNumber,
+  getHvacAction,
   getNumberAttribute,
   getStringAttribute,
 } from '../../../entities';
@@ -24,7 +25,7 @@ function useTemperatureScale(): TemperatureScale {
   const { entity, presentation, home } = useDetail();
   const isFahrenheit = (getStringAttribute(entity, 'temperature_unit') ?? home.temperatureUnit) === '°F';
   const step = getNumberAttribute(entity, 'target_temp_step') || (isFahrenheit ? 1 : 0.5);
-  const action = entity.state === 'off' ? null : getStringAttribute(entity, 'hvac_action');
+  const action = getHvacAction(entity);
   const currentValue = getNumberAttribute(entity, 'current_temperature');
   return {
     range: {

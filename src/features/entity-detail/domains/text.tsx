@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getNumberAttribute, getStringAttribute } from '../../../entities';
+import { getNumberAttribute, getStringAttribute, isMissingState } from '../../../entities';
 import { ValueForm } from '../controls/value-form';
 import { useDetail } from '../detail-context';
 import { parseTextInput } from '../input-parsing';
@@ -16,7 +16,7 @@ export function TextControls(): ReactNode {
     pattern: getStringAttribute(entity, 'pattern'),
     isPassword: getStringAttribute(entity, 'mode') === 'password',
   };
-  const hasVisibleText = !rules.isPassword && entity.state !== 'unknown' && entity.state !== 'unavailable';
+  const hasVisibleText = !rules.isPassword && !isMissingState(entity.state);
   return (
     <>
       <GenericControls />

@@ -1,9 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { hasFeature, TODO_FEATURES } from '../../../entities';
 import { createTodoSubscription, parseTodoEvent, type TodoItem } from '../../../hub/todo';
 import { Button, ListRow, Surface, useOverlays } from '../../../ui';
 import { ListCard } from '../controls/cards';
 import { Hero, StateHeader } from '../controls/hero';
+import { PagedRows } from '../controls/paged-rows';
 import { SubscriptionStatus } from '../controls/subscription-status';
 import { ValueForm } from '../controls/value-form';
 import { useDetail } from '../detail-context';
@@ -14,16 +15,14 @@ import { TodoRow } from './todo-row';
 const PAGE_SIZE = 50;
 
 function ItemCard({ title, items, accessory }: { title: string; items: TodoItem[]; accessory?: ReactNode }): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (items.length === 0) return null;
   return (
     <ListCard title={title} accessory={accessory}>
-      {items.slice(0, visibleCount).map((item) => (
-        <TodoRow key={item.uid} item={item} siblings={items} />
-      ))}
-      {items.length > visibleCount && (
-        <Button variant="text" label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      <PagedRows
+        items={items}
+        pageSize={PAGE_SIZE}
+        renderItem={(item) => <TodoRow key={item.uid} item={item} siblings={items} />}
+      />
     </ListCard>
   );
 }

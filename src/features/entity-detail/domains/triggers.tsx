@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { createServiceCall, getServiceLabel, getStringAttribute } from '../../../entities';
 import { DISABLED_STYLE, Icon, Text, Touchable, useTheme } from '../../../ui';
 import { ActionRow, ServiceButton } from '../controls/action-buttons';
-import { Hero, StateBadge, StateHeader, useRelativeTime } from '../controls/hero';
+import { Halo, Hero, StateHeader, useRelativeTime } from '../controls/hero';
 import { LargeSwitch } from '../controls/large-switch';
 import { useDetail } from '../detail-context';
 
@@ -21,7 +21,7 @@ function LargeButton({ service, caption }: { service: string; caption: string })
   const label = getServiceLabel(call);
   return (
     <Hero>
-      <StateBadge size={260}>
+      <Halo size={260} color={colors.primaryContainer}>
         <Touchable
           aria-label={label}
           disabled={isDisabled}
@@ -33,7 +33,7 @@ function LargeButton({ service, caption }: { service: string; caption: string })
             {label}
           </Text>
         </Touchable>
-      </StateBadge>
+      </Halo>
       <Text isSecondary isCentered aria-live="polite">
         {presentation.isAvailable ? caption : presentation.stateLabel}
       </Text>
