@@ -66,6 +66,9 @@ export const scenes: Scene[] = [
       await page.getByText('No devices').waitFor();
       await capture('devices-empty');
 
+      await navigate('/devices/removed');
+      await capture('devices-missing', page.getByText('Device not found'));
+
       await navigate('/devices/setup/any');
       await page.getByText('For administrators').waitFor();
       await capture('devices-setup-member');
@@ -87,7 +90,17 @@ export const scenes: Scene[] = [
       await capture('devices-setup-done');
     },
   },
-  createStepScene('devices-setup-progress', 'Press the link button', /round button/),
+  {
+    name: 'devices-setup-progress',
+    async run(context) {
+      const { page, hub, capture } = context;
+      // Without the hub's progress event, the step stays on the screen.
+      hub.core.commands.suspend('subscribe_events');
+      await openBridgeMenu(context);
+      await page.getByRole('button', { name: 'Press the link button' }).click();
+      await capture('devices-setup-progress', page.getByText(/round button/));
+    },
+  },
   createStepScene('devices-setup-external', 'Sign in to an account', /Continue on a website/),
   createStepScene('devices-setup-unsupported', 'Find it on a map', /app can't show/),
   createStepScene('devices-setup-abort', 'Use a round bridge', /too old/),

@@ -1,4 +1,4 @@
-import { type EntityState, formatAge, getStringAttribute, isAvailable } from '../../entities';
+import { type EntityState, formatTimeAgo, getStringAttribute, isAvailable } from '../../entities';
 import type { CommandSender } from '../../hub/command-sender';
 import { fetchUniqueId } from '../../hub/devices';
 
@@ -25,6 +25,5 @@ export function describeLastRun(entity: EntityState, nowMs: number): string {
   const isScene = entity.domain === 'scene';
   const lastRunMs = Date.parse(isScene ? entity.state : (getStringAttribute(entity, 'last_triggered') ?? ''));
   if (Number.isNaN(lastRunMs)) return isScene ? 'Not used yet' : 'Has not run yet';
-  const age = formatAge(nowMs - lastRunMs);
-  return `${isScene ? 'Used' : 'Ran'} ${age === 'now' ? 'just now' : `${age} ago`}`;
+  return `${isScene ? 'Used' : 'Ran'} ${formatTimeAgo(nowMs - lastRunMs)}`;
 }

@@ -94,20 +94,29 @@ export function AutomationsScreen(): ReactNode {
       isScrollable={false}
       actions={isAdmin && <IconButton {...creation} isDisabled={!canControl} />}
     >
-      <View style={styles.header}>
-        <ConnectionBanner />
+      <View style={styles.search}>
         <SearchField label="Search by name" value={query} onChangeText={setQuery} />
-        {!isSearching && (
-          <SegmentedControl label="Kind" options={DOMAIN_OPTIONS} value={selectedDomain} onChange={setSelectedDomain} />
-        )}
       </View>
       <FlashList
-        key={isSearching ? 'search' : selectedDomain}
+        key={isSearching ? 'search' : 'all'}
         data={results}
         keyExtractor={({ entityId }) => entityId}
         renderItem={({ item }) => (
           <AutomationCard entityId={item.entityId} nowMs={nowMs} onEdit={isAdmin ? openHubPage : undefined} />
         )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ConnectionBanner />
+            {!isSearching && (
+              <SegmentedControl
+                label="Kind"
+                options={DOMAIN_OPTIONS}
+                value={selectedDomain}
+                onChange={setSelectedDomain}
+              />
+            )}
+          </View>
+        }
         ListEmptyComponent={<>{renderEmptyState()}</>}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -118,6 +127,7 @@ export function AutomationsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.margin, paddingBottom: 12, gap: SPACING.gap },
+  search: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap },
+  header: { paddingBottom: SPACING.gap, gap: SPACING.gap },
   list: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.margin },
 });

@@ -1,6 +1,6 @@
 import type { EntityStore } from '../../connection/entity-store';
 import type { Home } from '../../connection/home-registry';
-import { type EntityState, getDeviceClass, getDomain, isAvailable, parseNumericState } from '../../entities';
+import { type EntityState, getDeviceClass, isAvailable, parseNumericState } from '../../entities';
 
 const LOW_BATTERY_PERCENT = 20;
 
@@ -22,7 +22,7 @@ export function groupEntityIdsByDevice(home: Home): Map<string, string[]> {
 
 function findLowBattery(entity: EntityState): DeviceProblem | null {
   if (getDeviceClass(entity) !== 'battery') return null;
-  const domain = getDomain(entity.entityId);
+  const { domain } = entity;
   if (domain === 'binary_sensor') return entity.state === 'on' ? { kind: 'lowBattery', percent: null } : null;
   const percent = domain === 'sensor' ? parseNumericState(entity.state) : null;
   return percent !== null && percent <= LOW_BATTERY_PERCENT ? { kind: 'lowBattery', percent } : null;

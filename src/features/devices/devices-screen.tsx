@@ -60,6 +60,8 @@ function DeviceBrowser(): ReactNode {
     return createListItems(matches, grouping, problems);
   }, [index, query, grouping, problems]);
 
+  const isLoading = !devices && canControl && !loadState.error;
+  const hasFilters = isLoading || index.length > 0;
   const addition = { label: 'Add a device', icon: 'plus', onPress: () => openHubPage(INTEGRATIONS_PAGE_PATH) };
 
   function renderEmptyState(): ReactNode {
@@ -86,17 +88,28 @@ function DeviceBrowser(): ReactNode {
       isScrollable={false}
       actions={isAdmin && <IconButton {...addition} isDisabled={!canControl} />}
     >
-      <View style={styles.header}>
-        <ConnectionBanner />
-        <SearchField label="Search devices" value={typedQuery} onChangeText={setTypedQuery} />
-        <SegmentedControl label="Grouping" options={GROUPING_OPTIONS} value={grouping} onChange={setGrouping} />
-      </View>
+      {hasFilters && (
+        <View style={styles.search}>
+          <SearchField label="Search devices" value={typedQuery} onChangeText={setTypedQuery} />
+        </View>
+      )}
       <FlashList
+        key={query === '' ? 'all' : 'search'}
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => <ListItem item={item} grouping={grouping} />}
-        ListHeaderComponent={isAdmin && canControl && query === '' ? <DiscoverySection /> : null}
+        ListHeaderComponent={
+          <>
+            <View style={styles.header}>
+              <ConnectionBanner />
+              {hasFilters && (
+                <SegmentedControl label="Grouping" options={GROUPING_OPTIONS} value={grouping} onChange={setGrouping} />
+              )}
+            </View>
+            {isAdmin && canControl && query === '' && <DiscoverySection />}
+          </>
+        }
         ListEmptyComponent={<View style={styles.empty}>{renderEmptyState()}</View>}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -115,7 +128,8 @@ export function DevicesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.margin, paddingBottom: 4, gap: SPACING.gap },
+  search: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap },
+  header: { gap: SPACING.gap },
   list: { paddingHorizontal: SPACING.margin, paddingBottom: 24 },
   empty: { paddingTop: SPACING.margin },
 });

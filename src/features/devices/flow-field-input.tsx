@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatIdentifier } from '../../entities';
 import { ListRow, SPACING, SwitchRow, Text, TextField, useTheme } from '../../ui';
-import type { FlowField } from './flow-fields';
+import { type FlowField, getNumberInputMode } from './flow-fields';
 import type { TranslateFlowText } from './flow-text';
 
 export interface FlowFieldInputProps {
@@ -77,7 +77,7 @@ export function FlowFieldInput(props: FlowFieldInputProps): ReactNode {
         autoCorrect={false}
         {...(field.kind === 'text'
           ? { inputMode: field.inputMode, secureTextEntry: field.isSecret, multiline: field.isMultiline }
-          : { inputMode: 'numeric' })}
+          : { inputMode: getNumberInputMode(field) })}
       />
     </View>
   );

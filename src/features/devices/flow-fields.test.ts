@@ -1,4 +1,4 @@
-import { createFlowInput, parseFields } from './flow-fields';
+import { createFlowInput, getNumberInputMode, parseFields } from './flow-fields';
 import { convertMarkdown } from './flow-text';
 
 const PORT = { type: 'integer', required: true, valueMin: 1, valueMax: 65_535 };
@@ -31,6 +31,15 @@ test.each<[object, unknown, string]>([
   [{ selector: { select: { options: ['a'] } }, required: true }, undefined, 'Choose one.'],
 ])('the field %j with the entry %j says %j', (item, entered, expected) => {
   expect(submitField(item, entered).errors).toEqual({ '/field': expected });
+});
+
+test.each([
+  [{ isInteger: true, min: 1 }, 'numeric'],
+  [{ isInteger: false, min: 0 }, 'decimal'],
+  [{ isInteger: false, min: -180 }, 'text'],
+  [{ isInteger: true }, 'text'],
+])('the number field %j opens the keyboard "%s", which has every character that it needs', (rules, expected) => {
+  expect(getNumberInputMode({ kind: 'number', ...rules })).toBe(expected);
 });
 
 test('an empty optional field is left out', () => {

@@ -12,6 +12,8 @@ export type FieldControl =
   | { kind: 'boolean' }
   | { kind: 'choice'; options: FieldOption[]; isMultiple: boolean; translationKey?: string };
 
+type NumberControl = Extract<FieldControl, { kind: 'number' }>;
+
 export type FlowField = FieldControl & {
   /** Unique within the form. */
   key: string;
@@ -122,13 +124,19 @@ export function parseFields(dataSchema: unknown[], section?: string): FlowField[
   return fields;
 }
 
+/** Android's numeric keypad has only digits, and its decimal keypad has no minus sign. */
+export function getNumberInputMode({ isInteger, min }: NumberControl): 'numeric' | 'decimal' | 'text' {
+  if (min === undefined || min < 0) return 'text';
+  return isInteger ? 'numeric' : 'decimal';
+}
+
 export function getFieldValue(field: FlowField, values: FormValues): unknown {
   return values[field.key] ?? field.initialValue;
 }
 
 type FieldResult = { value: unknown } | { error: string };
 
-function parseNumber(text: string, { isInteger, min, max }: Extract<FieldControl, { kind: 'number' }>): FieldResult {
+function parseNumber(text: string, { isInteger, min, max }: NumberControl): FieldResult {
   // "8,000" is 8 with a decimal comma and 8000 with a thousands separator, so it is not guessed.
   if (/^-?[1-9]\d{0,2},\d{3}$/.test(text)) return { error: 'Leave out the comma, or use a point for decimals.' };
   const value = parseNumericState(text.replace(',', '.'));

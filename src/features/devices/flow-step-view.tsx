@@ -88,11 +88,15 @@ export function FlowStepView(props: FlowStepViewProps): ReactNode {
   }
   if (step.type === 'progress') {
     return (
-      <View style={styles.progress}>
-        <ActivityIndicator size={48} aria-label="Working" />
-        <Text isCentered aria-live="polite">
-          {translate(`config.progress.${step.progress_action}`) ?? 'Your hub is working on it. This can take a moment.'}
-        </Text>
+      <View aria-live="polite" style={styles.progress}>
+        <EmptyState
+          icon="timer-sand"
+          title="Setting up"
+          message={
+            translate(`config.progress.${step.progress_action}`) ?? 'Your hub is working on it. This can take a moment.'
+          }
+        />
+        <ActivityIndicator size={32} aria-label="Working" />
       </View>
     );
   }
@@ -144,5 +148,5 @@ export function FlowStepView(props: FlowStepViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { paddingHorizontal: 4, gap: 8 },
-  progress: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 24 },
+  progress: { marginVertical: 'auto' },
 });

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sectionGap,
     paddingBottom: SPACING.gap,
     paddingEnd: 8,
+    gap: SPACING.gap,
   },
   title: { flex: 1 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingTop: 6 },
