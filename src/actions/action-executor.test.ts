@@ -43,6 +43,18 @@ test('reverts at once when the hub refuses', async () => {
   expect(getShownState()).toBe('off');
 });
 
+test("names the device in the hub's refusal", async () => {
+  const { phone, execute } = await startSignedIn();
+  const { confirmation } = await execute({ entityId: 'lock.back_door' });
+
+  const result = await phone.runtime.actions.confirmAction(confirmation.confirmationId, {
+    source: 'app',
+    code: '0000',
+  });
+
+  expect(result.error.hubError.message).toMatch(/Invalid code for Back door$/);
+});
+
 test('ends the prediction after 10 s when a confirmed call changes nothing', async () => {
   const { phone, result, getShownState } = await startPendingCall('ignore');
   await result;

@@ -21,9 +21,9 @@ import {
   hasOwnScreen,
   isInApp,
 } from './action';
-import { CallRoute, toCallError } from './call-route';
+import { CallRoute } from './call-route';
 import { isSensitiveEntity, requiresConfirmation } from './confirmation-policy';
-import { showPredictions, waitForConfirmation } from './send-call';
+import { showPredictions, toCallError, waitForConfirmation } from './send-call';
 import { expandTarget } from './target-expansion';
 
 export const MAX_COMMAND_AGE_MS = 10_000;
@@ -145,7 +145,7 @@ export class ActionExecutor {
       await waitForConfirmation(connection.entities, targets, send(call));
     } catch (error) {
       revertPredictions();
-      throw toCallError(error);
+      throw toCallError(error, targets);
     }
   }
 

@@ -1,4 +1,3 @@
-import { AppError, hasErrorCode } from '../common/app-error';
 import { ENDPOINT_TIMEOUT_MS, type TrustedAddress } from '../connection/hub-access';
 import type { ServerConnection } from '../connection/server-connection';
 import type { EntityState } from '../entities/entity-state';
@@ -65,10 +64,4 @@ export class CallRoute implements TargetSource {
         timeoutMs: CALL_TIMEOUT_MS,
       });
   }
-}
-
-/** A call that got no answer may or may not have run. Users see the same message for each such cause. */
-export function toCallError(error: unknown): unknown {
-  if (!hasErrorCode(error, 'timeout', 'unreachable', 'cancelled')) return error;
-  return new AppError('callUnconfirmed', 'The hub did not confirm call_service.', { cause: error });
 }

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../common/app-error';
+import { AppError, hasErrorCode } from '../common/app-error';
 import { CleanupStack } from '../common/cleanup-stack';
 import { Timer } from '../common/timer';
 import type { EntityStore } from '../connection/entity-store';
@@ -57,4 +57,16 @@ export async function waitForConfirmation(
   } finally {
     subscriptions.run();
   }
+}
+
+/** Prepares the failure of a call on `targets` for users. */
+export function toCallError(error: unknown, targets: EntityState[]): unknown {
+  // A call that got no answer may or may not have run. Users see the same message for each such cause.
+  if (hasErrorCode(error, 'timeout', 'unreachable', 'cancelled')) {
+    return new AppError('callUnconfirmed', 'The hub did not confirm call_service.', { cause: error });
+  }
+  if (!(error instanceof AppError) || !error.hubError) return error;
+  const findName = (word: string): string => targets.find(({ entityId }) => entityId === word)?.friendlyName ?? word;
+  const hubError = { ...error.hubError, message: error.hubError.message.replace(/\w+\.\w+/g, findName) };
+  return new AppError(error.code, error.message, { cause: error, hubError });
 }

@@ -2,7 +2,7 @@ import { type ErrorCode, toAppError } from './app-error';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
   offline: 'Your hub is offline.',
-  noNetwork: 'This phone has no network connection.',
+  noNetwork: 'This device has no network connection.',
   noEndpoint: 'This hub has no address for use away from home. Add an external URL in its settings.',
   unreachable: "Couldn't reach your hub.",
   timeout: "Your hub didn't answer in time.",
@@ -12,7 +12,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   redirected: 'This address redirects elsewhere. Use the final address, or add the headers that your proxy needs.',
   onboardingRequired: "This hub isn't set up yet. Finish its setup in a browser first.",
   hubTooOld: 'This app needs Home Assistant 2025.1 or newer. Update your hub and try again.',
-  identityUnverified: "The hub at this address doesn't recognise this phone, so nothing was sent to it.",
+  identityUnverified: "The hub at this address doesn't recognise this app, so nothing was sent to it.",
   signedOut: 'You are signed out of this hub.',
   authFailed: 'Your hub ended this session. Sign in again.',
   tokenRejected: "Your hub didn't accept this sign-in from here.",
@@ -20,7 +20,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   localOnlyUser: 'Your user may only sign in from the home network. An administrator can change that on the hub.',
   forbidden: 'Access was refused. The hub may have banned this address, or a proxy is blocking it.',
   adminRequired: 'Only an administrator of your hub can do this.',
-  registrationDeleted: 'This phone was removed from your hub. Register it again in the server settings.',
+  registrationDeleted: 'This app was removed from your hub. Register it again in the server settings.',
   commandFailed: 'Your hub refused the request.',
   commandUnknown: 'This needs a newer hub, or an integration that your hub has not loaded.',
   webhookFailed: "Your hub couldn't carry out the request.",
@@ -36,13 +36,13 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   confirmationExpired: 'The confirmation timed out, so nothing was sent. Try again.',
   codeRequired: 'This needs a code. Use the app on your phone.',
   phoneLocked: 'Unlock your phone first.',
-  storageWriteFailed: "Couldn't save the change. Free some storage on this phone and try again.",
+  storageWriteFailed: "Couldn't save the change. Free some storage and try again.",
   storageUnreadable:
-    "Some of your saved data can't be read, so changes can't be saved. Restart your phone. If that doesn't help, export a backup and clear this app's storage.",
+    "Some of your saved data can't be read, so changes can't be saved. Restart this device. If that doesn't help, export a backup and clear this app's storage.",
   storageTooNew: 'Your data was saved by a newer version of this app. Update the app to make changes.',
-  cacheWriteFailed: "Couldn't save the latest states for offline use. Free some storage on this phone.",
+  cacheWriteFailed: "Couldn't save the latest states for offline use. Free some storage.",
   cacheCorrupt: 'The offline copy of your home was damaged and will be loaded again. Your settings are intact.',
-  credentialsUnreadable: "Couldn't read the saved sign-in from this phone's secure storage.",
+  credentialsUnreadable: "Couldn't read the saved sign-in from secure storage.",
   unexpected: 'Something went wrong. Try again.',
 };
 
