@@ -46,15 +46,20 @@ export function createFontScaleSetter(): (fontScale: number) => void {
   // A browser always reports 1, and `Dimensions.set` throws there.
   Dimensions.addEventListener('change', () => Object.assign(Dimensions.get('window'), { fontScale: currentScale }));
 
+  function rescaleAllText(): void {
+    observer.disconnect();
+    for (const element of document.querySelectorAll(`[${SCALED_ATTRIBUTE}]`)) element.removeAttribute(SCALED_ATTRIBUTE);
+    if (currentScale === 1) return;
+    scaleNewText(currentScale);
+    observer.observe(document.body, { childList: true, subtree: true });
+  }
+
   return (fontScale) => {
     if (fontScale === currentScale) return;
     currentScale = fontScale;
-    observer.disconnect();
-    for (const element of document.querySelectorAll(`[${SCALED_ATTRIBUTE}]`)) element.removeAttribute(SCALED_ATTRIBUTE);
-    if (fontScale !== 1) {
-      scaleNewText(fontScale);
-      observer.observe(document.body, { childList: true, subtree: true });
-    }
+    rescaleAllText();
+    // The render that follows gives some text another size.
+    requestAnimationFrame(() => requestAnimationFrame(rescaleAllText));
     window.visualViewport?.dispatchEvent(new Event('resize'));
   };
 }

@@ -29,7 +29,8 @@ export const TRANSLATIONS: Record<string, string> = Object.fromEntries(
 );
 
 function formatName(identifier: string): string {
-  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('_', ' ');
+  const words = identifier.replace(/_pct$/, '').replaceAll('_', ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 /** The English resources of the translation category `services`. */
