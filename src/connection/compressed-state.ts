@@ -18,8 +18,10 @@ export interface StoredState extends CompressedState {
 
 /** Returns undefined when `value` is not a compressed state. */
 export function parseState(value: unknown): StoredState | undefined {
-  if (!isObject(value) || typeof value.s !== 'string') return undefined;
-  return { s: value.s, a: value.a, lc: value.lc, lu: value.lu, entity: undefined };
+  // Only an object can have an `s`. This runs for every entity of a snapshot, where `isObject` costs 6 % of the time.
+  const state = value as Partial<CompressedState> | null | undefined;
+  if (typeof state?.s !== 'string') return undefined;
+  return { s: state.s, a: state.a, lc: state.lc, lu: state.lu, entity: undefined };
 }
 
 function getAttributes({ a }: CompressedState): Attributes {

@@ -7,14 +7,11 @@ import { formatAge } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useConnectionStatus, useNowMs } from '../../runtime/hooks';
 import { Notice } from '../../ui';
+import { openSignIn } from './open-sign-in';
 
 type OfflineStatus = Extract<ConnectionStatus, { state: 'offline' }>;
 
 const OFFLINE_TITLE = 'Offline – showing last known state';
-
-function openSignIn(serverId: string): void {
-  router.push({ pathname: '/servers/sign-in', params: { serverId } });
-}
 
 function describeUpdate(lastOnlineMs: number | null, nowMs: number): string {
   if (lastOnlineMs === null) return 'Not connected yet';

@@ -175,16 +175,18 @@ export class SensorReporter {
   ): Promise<void> {
     const offKeys = updates.map(({ sensor }) => sensor.key).filter((key) => !this.isSharing(serverId, key));
     const reply = await webhook.send(createSensorUpdateRequest(updates));
-    for (const update of updates) {
-      const { key } = update.sensor;
-      const id = getSettingId(serverId, key);
-      const result = parseSensorUpdateResult(reply, key);
-      // Repeating a rejected value cannot succeed, so it counts as sent.
-      if (result === 'rejected') this.core.log.add(`The hub rejected the value of sensor key=${key}.`);
-      if (offKeys.includes(key)) this.collection.update(id, { hasValueAtHub: false });
-      else if (result === 'notRegistered') this.collection.update(id, { sent: null });
-      else this.saveSentState(serverId, update, registrationId);
-    }
+    this.core.records.runTransaction(() => {
+      for (const update of updates) {
+        const { key } = update.sensor;
+        const id = getSettingId(serverId, key);
+        const result = parseSensorUpdateResult(reply, key);
+        // Repeating a rejected value cannot succeed, so it counts as sent.
+        if (result === 'rejected') this.core.log.add(`The hub rejected the value of sensor key=${key}.`);
+        if (offKeys.includes(key)) this.collection.update(id, { hasValueAtHub: false });
+        else if (result === 'notRegistered') this.collection.update(id, { sent: null });
+        else this.saveSentState(serverId, update, registrationId);
+      }
+    });
   }
 
   private saveSentState(serverId: string, { sensor, state }: SensorUpdate, registrationId: string): void {

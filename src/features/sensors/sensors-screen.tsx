@@ -4,7 +4,8 @@ import { useConnection, useConnectionStatus } from '../../runtime/hooks';
 import { Notice, Screen } from '../../ui';
 import { ServerScope } from '../controls';
 import { LocationSection } from '../location';
-import { openSignIn, ServerChips } from '../servers';
+import { openSignIn } from '../controls';
+import { ServerChips } from '../servers';
 import { SensorSection } from './sensor-section';
 
 function SharingNotice(): ReactNode {

@@ -4,7 +4,7 @@ import type { Server } from '../../connection/server';
 import { useRuntime } from '../../runtime/context';
 import { useConnectionStatus } from '../../runtime/hooks';
 import { Button, ListRow, RowSpinner, Section, Sheet, Text, useOverlays } from '../../ui';
-import { openSignIn } from './navigation';
+import { openSignIn } from '../controls';
 import type { DeletionResult } from './remove-server';
 
 const TOKEN_ADVICE =

@@ -1,4 +1,3 @@
-export { openSignIn } from './navigation';
 export { RegistrationBanner } from './registration-banner';
 export { ServerChips } from './server-chips';
 export { STATUS_LABELS } from './status-label';

@@ -5,7 +5,3 @@ export function resetNavigation(path: '/' | '/servers'): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace(path);
 }
-
-export function openSignIn(serverId: string): void {
-  router.push({ pathname: '/servers/sign-in', params: { serverId } });
-}
