@@ -83,7 +83,13 @@ function useDetails(alert: Alert, { progress, chronometerTimeMs }: AlertOptions)
   return details.length > 0 ? details : null;
 }
 
-export function AlertCard({ alert, caption }: { alert: Alert; caption: string }): ReactNode {
+export interface AlertCardProps {
+  alert: Alert;
+  caption: string;
+  hasDeleteButton?: boolean;
+}
+
+export function AlertCard({ alert, caption, hasDeleteButton = true }: AlertCardProps): ReactNode {
   const commands = useAlertCommands();
   const options = parseOptions(alert, alert.receivedAtMs);
   const details = useDetails(alert, options);
@@ -109,7 +115,7 @@ export function AlertCard({ alert, caption }: { alert: Alert; caption: string })
         caption={alert.isCleared ? `${caption} · Cleared by your hub` : caption}
         isUnread={!alert.isRead}
         onPress={() => commands.open(alert)}
-        removal={{ label: `Delete ${content.title || content.message}`, onPress: remove }}
+        removal={hasDeleteButton ? { label: `Delete ${content.title || content.message}`, onPress: remove } : undefined}
       >
         {details}
       </InboxCard>

@@ -15,7 +15,7 @@ export interface InboxCardProps {
   caption: string;
   isUnread?: boolean;
   onPress?(): void;
-  removal: { label: string; onPress(): void; isDisabled?: boolean };
+  removal?: { label: string; onPress(): void; isDisabled?: boolean };
   /** Shown below the message, in line with it. */
   children?: ReactNode;
 }
@@ -50,7 +50,7 @@ export function InboxCard(props: InboxCardProps): ReactNode {
           <View style={styles.body}>{content}</View>
         )}
         <View style={styles.removal}>
-          <IconButton icon="close" color={colors.secondaryText} {...removal} />
+          {removal && <IconButton icon="close" color={colors.secondaryText} {...removal} />}
         </View>
       </View>
       {!!children && <View style={[styles.details, !hasLargeFont && styles.indented]}>{children}</View>}

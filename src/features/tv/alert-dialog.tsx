@@ -43,7 +43,7 @@ export function AlertDialog(): ReactNode {
   const title = openAlerts.length === 1 ? 'New alert' : `${openAlerts.length} new alerts`;
   return (
     <Sheet key={alert.id} title={title} onDismiss={dismissAlert}>
-      <AlertCard alert={alert} caption="Also in your inbox" />
+      <AlertCard alert={alert} caption="Also in your inbox" hasDeleteButton={false} />
       {/* The dialog can open just before a press, which must not run one of the alert's actions. */}
       <FocusGroup priority="preferred">
         <Button variant="neutral" label={openAlerts.length === 1 ? 'Dismiss' : 'Next alert'} onPress={dismissAlert} />

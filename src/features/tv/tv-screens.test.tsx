@@ -179,6 +179,15 @@ describe('alerts', () => {
     );
   });
 
+  test('the dialog has no delete button, which would look like a second close button', async () => {
+    const { hub } = await openTvWithAlerts();
+
+    await hub.sendNotification(LEAK_ALERT);
+
+    await screen.findByText('Leak detected');
+    expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+  });
+
   test("an alert's action reaches the hub", async () => {
     const { hub } = await openTvWithAlerts();
     await hub.sendNotification(LEAK_ALERT);
