@@ -4,6 +4,7 @@ import { AppRoot } from '../../src/app-root';
 import { createRuntime } from '../../src/runtime/create-runtime';
 import { startFocusSearch } from '../tv-remote/focus-search';
 import { createBrowserPlatform } from './browser-platform';
+import { keepLayoutOfCoveredScreens } from './covered-screens';
 import { FAKE_VIEWS } from './fake-views';
 import { createFontScaleSetter } from './font-scale';
 import { addServerWithLogin } from './login-flow';
@@ -15,6 +16,7 @@ export function createPhoneRoot(): ComponentType {
   if (!hubUrl) throw new Error(`Neither localStorage["${HUB_URL_KEY}"] nor EXPO_PUBLIC_HUB_URL is set.`);
   const platform = createBrowserPlatform(hubUrl);
   const runtime = createRuntime(platform);
+  keepLayoutOfCoveredScreens();
   if (platform.device.info.isTv) startFocusSearch(document);
   // Closing or reloading the page is the preview's way of leaving the app.
   window.addEventListener('pagehide', () => platform.isForeground.set(false));

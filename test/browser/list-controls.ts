@@ -21,7 +21,10 @@ export function listControls(page: Page): Promise<Control[]> {
   return page.evaluate(
     (selector) =>
       [...document.querySelectorAll<HTMLElement>(selector)]
-        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+        .filter(
+          (element) =>
+            element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]'),
+        )
         .map((element) => ({
           role: element.getAttribute('role') ?? element.localName,
           // Icon glyphs are private-use characters.

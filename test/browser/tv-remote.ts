@@ -51,7 +51,10 @@ export function listUnreachableControls(page: Page): Promise<string[]> {
       });
     });
     return Array.from(document.querySelectorAll('input, textarea, [tabindex="0"]'))
-      .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden="true"], [inert]'))
+      .filter(
+        (control) =>
+          control.checkVisibility({ visibilityProperty: true }) && !control.closest('[aria-hidden="true"], [inert]'),
+      )
       .filter((control) => !reached.has(control))
       .map((control) => control.getAttribute('aria-label') ?? control.textContent);
   }, MAX_SCROLL_COUNT);
