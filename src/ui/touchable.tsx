@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type HostInstance, type ViewStyle } from 'react-native';
+import { type ReactNode, type Ref, use } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type HostInstance, View, type ViewStyle } from 'react-native';
 import { FocusRing, useTvFocus } from './focus';
+import { InertContext } from './inert';
 import { useTheme } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -36,5 +37,7 @@ function TvTouchable({ onFocus, onBlur, children, ...props }: TouchableProps): R
 
 /** The base of every control: a button role, pressed feedback, and on a TV the first focus and the focus ring. */
 export function Touchable(props: TouchableProps): ReactNode {
-  return useTheme().isTv ? <TvTouchable {...props} /> : <BaseTouchable {...props} />;
+  const { isTv } = useTheme();
+  if (use(InertContext)) return <View style={props.style}>{props.children}</View>;
+  return isTv ? <TvTouchable {...props} /> : <BaseTouchable {...props} />;
 }

@@ -23,20 +23,28 @@ export function CardSurface({ card, style, ...props }: { card: CardProps } & Tou
 }
 
 export function CardIcon({ name, colors, size = 40 }: { name: string; colors: CardColors; size?: number }): ReactNode {
+  const { outline } = useTheme();
   return (
-    <View style={[cardStyles.icon, { width: size, height: size, backgroundColor: colors.accentFill }]}>
+    <View style={[cardStyles.icon, { width: size, height: size, backgroundColor: colors.accentFill }, outline]}>
       <Icon name={name} size={Math.round(size * 0.55)} color={colors.detail} />
     </View>
   );
 }
 
-export function CardText({ name, detail, colors }: { name: string; detail: ReactNode; colors: CardColors }): ReactNode {
+interface CardTextProps {
+  name: string;
+  detail: ReactNode;
+  colors: CardColors;
+  detailLineCount?: number;
+}
+
+export function CardText({ name, detail, colors, detailLineCount = 1 }: CardTextProps): ReactNode {
   return (
     <View style={cardStyles.text}>
       <Text variant="name" color={colors.name} numberOfLines={2}>
         {name}
       </Text>
-      <Text variant="state" color={colors.detail} numberOfLines={1}>
+      <Text variant="state" color={colors.detail} numberOfLines={detailLineCount}>
         {detail}
       </Text>
     </View>

@@ -45,6 +45,7 @@ export function MediaCard(card: CardProps): ReactNode {
           name={title || name}
           detail={title ? `${name} · ${presentation.stateLabel}` : presentation.stateLabel}
           colors={colors}
+          detailLineCount={2}
         />
       </CardSurface>
       {mainButton && (

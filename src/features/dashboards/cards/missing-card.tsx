@@ -1,20 +1,14 @@
-import { type ReactNode, useCallback, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createEntityState } from '../../../entities';
-import { useConnection, useObservable } from '../../../runtime/hooks';
 import { Text, Touchable, useTheme } from '../../../ui';
+import { useHasAllStates } from '../use-has-all-states';
 import { getCardColors } from './card-model';
 import { CardIcon, cardStyles, CardText } from './card-parts';
 
-function useHasAllStates(): boolean {
-  const progress = useObservable(useConnection().session)?.progress;
-  const subscribe = useCallback((listener: () => void) => progress?.subscribe(listener) ?? (() => {}), [progress]);
-  return useSyncExternalStore(subscribe, () => progress?.get().hasAllStates ?? false);
-}
-
-/** Stands in for an entity without a state. Only a complete snapshot proves that the entity is gone. */
+/** Stands in for an entity without a state. */
 export function MissingCard({ entityId, onRepoint }: { entityId: string; onRepoint?(): void }): ReactNode {
-  const { colors: palette } = useTheme();
+  const { colors: palette, outline } = useTheme();
   const isGone = useHasAllStates();
   const colors = getCardColors(palette, 'neutral', true);
   const name = createEntityState(entityId, 'unknown', {}, 0).friendlyName;
@@ -26,7 +20,7 @@ export function MissingCard({ entityId, onRepoint }: { entityId: string; onRepoi
       accessibilityHint={canRepoint ? 'Choose another device for this card' : undefined}
       disabled={!canRepoint}
       onPress={onRepoint}
-      style={[cardStyles.surface, cardStyles.tile, styles.border, { borderColor: palette.secondaryText }]}
+      style={[cardStyles.surface, cardStyles.tile, styles.border, { borderColor: palette.secondaryText }, outline]}
     >
       <View style={cardStyles.topRow}>
         <CardIcon name="help" colors={colors} />

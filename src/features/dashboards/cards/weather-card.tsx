@@ -16,7 +16,7 @@ export function WeatherCard(card: CardProps): ReactNode {
     <CardSurface card={card} style={cardStyles.wide}>
       <CardIcon name={presentation.icon} colors={colors} size={52} />
       <View style={cardStyles.fill}>
-        <CardText name={name} detail={presentation.stateLabel + humidityText} colors={colors} />
+        <CardText name={name} detail={presentation.stateLabel + humidityText} colors={colors} detailLineCount={3} />
       </View>
       {temperature !== null && (
         <Text variant="headline" color={colors.name}>
