@@ -40,6 +40,6 @@ export function CameraCard(card: CardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 16 / 9, maxHeight: 320, alignItems: 'center', justifyContent: 'center' },
+  picture: { width: '100%', aspectRatio: 16 / 9, alignItems: 'center', justifyContent: 'center' },
   caption: { minHeight: 64, paddingVertical: 12 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatAge } from '../../../entities';
+import { formatAge, formatTimeAgo } from '../../../entities';
 import { useRuntime } from '../../../runtime/context';
 import { useSelector } from '../../../runtime/hooks';
 import { Icon, RADIUS, Text, Touchable, type TouchableProps, useTheme } from '../../../ui';
@@ -54,9 +54,9 @@ export function CardText({ name, detail, colors, detailLineCount = 1 }: CardText
 /** The time since `timeMs` as bare text: `5 min`, or `5 min ago` with `isPhrase`. It re-renders when that changes. */
 export function Age({ timeMs, isPhrase }: { timeMs: number; isPhrase?: boolean }): ReactNode {
   const { platform } = useRuntime();
-  const age = useSelector(getMinuteTick(platform), () => formatAge(platform.scheduler.getTimeMs() - timeMs));
-  if (!isPhrase) return age;
-  return age === 'now' ? 'Just now' : `${age} ago`;
+  const formatTime = isPhrase ? formatTimeAgo : formatAge;
+  const text = useSelector(getMinuteTick(platform), () => formatTime(platform.scheduler.getTimeMs() - timeMs));
+  return isPhrase ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 /** The icon and the last-changed time above the name and `detail`. */

@@ -24,7 +24,7 @@ const TRANSPORT_BUTTONS = new Map([
 
 export function MediaCard(card: CardProps): ReactNode {
   const { entity, presentation, name, colors, isDisabled } = card;
-  const { outline } = useTheme();
+  const { outline, hasLargeFont } = useTheme();
   const runAction = useRunAction();
   const hasMedia = MEDIA_STATES.has(entity.state);
   const title = hasMedia ? getStringAttribute(entity, 'media_title') : null;
@@ -34,18 +34,20 @@ export function MediaCard(card: CardProps): ReactNode {
   return (
     <View style={[cardStyles.surface, styles.row, { backgroundColor: colors.fill }, outline]}>
       <CardSurface card={card} style={[cardStyles.wide, styles.body]}>
-        <HubImage
-          path={getStringAttribute(entity, 'entity_picture_local') ?? getStringAttribute(entity, 'entity_picture')}
-          contentFit="cover"
-          accessibilityLabel="Artwork"
-          style={styles.artwork}
-          fallback={<CardIcon name={presentation.icon} colors={colors} size={ARTWORK_SIZE} />}
-        />
+        {!hasLargeFont && (
+          <HubImage
+            path={getStringAttribute(entity, 'entity_picture_local') ?? getStringAttribute(entity, 'entity_picture')}
+            contentFit="cover"
+            accessibilityLabel="Artwork"
+            style={styles.artwork}
+            fallback={<CardIcon name={presentation.icon} colors={colors} size={ARTWORK_SIZE} />}
+          />
+        )}
         <CardText
           name={title || name}
           detail={title ? `${name} · ${presentation.stateLabel}` : presentation.stateLabel}
           colors={colors}
-          detailLineCount={2}
+          detailLineCount={3}
         />
       </CardSurface>
       {mainButton && (

@@ -30,7 +30,7 @@ export function MissingCard({ entityId, onRepoint }: { entityId: string; onRepoi
           </Text>
         )}
       </View>
-      <CardText name={name} detail={detail} colors={colors} />
+      <CardText name={name} detail={detail} colors={colors} detailLineCount={2} />
     </Touchable>
   );
 }

@@ -64,8 +64,20 @@ test('a wide card takes the spare columns', () => {
   expect(getColumnSpans(['toggle', 'media', 'sensor'], 6)).toEqual([[1, 4, 1]]);
 });
 
-test('every row covers exactly all columns', async () => {
-  const kindLists = fc.array(fc.constantFrom(...cardKindSchema.options), { minLength: 1, maxLength: 30 });
+test.each([
+  { cameraCount: 1, columnCount: 2, columnSpans: [2], emptyColumnCount: 0 },
+  { cameraCount: 1, columnCount: 6, columnSpans: [3], emptyColumnCount: 3 },
+  { cameraCount: 2, columnCount: 5, columnSpans: [3, 2], emptyColumnCount: 0 },
+  { cameraCount: 2, columnCount: 8, columnSpans: [3, 3], emptyColumnCount: 2 },
+])('$cameraCount cameras in $columnCount columns span $columnSpans', ({ cameraCount, columnCount, ...expected }) => {
+  expect(createTestRows(Array(cameraCount).fill('camera'), columnCount)).toMatchObject([expected]);
+});
+
+test('every row of other cards than cameras covers exactly all columns', async () => {
+  const kindLists = fc.array(fc.constantFrom(...cardKindSchema.options.filter((kind) => kind !== 'camera')), {
+    minLength: 1,
+    maxLength: 30,
+  });
 
   await fc.assert(
     fc.property(kindLists, fc.integer({ min: 1, max: 12 }), (kinds, columnCount) => {

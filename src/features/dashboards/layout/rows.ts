@@ -4,6 +4,8 @@ import type { ViewCard, ViewSection } from './sections';
 const MIN_CARD_WIDTH = 132;
 /** From the third column on, there is room for cards as wide as those of a phone. */
 const COMFORTABLE_CARD_WIDTH = 172;
+/** A picture grows in height with its width, so a wider camera card would fill the screen. */
+const MAX_CAMERA_COLUMN_SPAN = 3;
 
 export interface HeaderRow extends Pick<ViewSection, 'title' | 'icon' | 'readingEntityIds'> {
   type: 'header';
@@ -16,8 +18,10 @@ export interface CardRow {
   /** Card names omit this prefix. */
   sectionTitle: string;
   cards: ViewCard[];
-  /** The number of columns that each card covers. Together they cover all columns. */
+  /** The number of columns that each card covers. */
   columnSpans: number[];
+  /** The columns after the last card. Only a row of cameras has any. */
+  emptyColumnCount: number;
 }
 
 export type Row = HeaderRow | CardRow;
@@ -79,6 +83,12 @@ function getColumnSpans(cards: ViewCard[], columnCount: number): number[] {
   });
 }
 
+function layOutCards(cards: ViewCard[], columnCount: number): Pick<CardRow, 'columnSpans' | 'emptyColumnCount'> {
+  const maxColumnCount = cards[0]?.kind === 'camera' ? cards.length * MAX_CAMERA_COLUMN_SPAN : columnCount;
+  const usedColumnCount = Math.min(columnCount, maxColumnCount);
+  return { columnSpans: getColumnSpans(cards, usedColumnCount), emptyColumnCount: columnCount - usedColumnCount };
+}
+
 function createSectionRows(section: ViewSection, columnCount: number): Row[] {
   const { id, title, icon, readingEntityIds } = section;
   const cardRows = splitByHeight(section.cards)
@@ -88,7 +98,7 @@ function createSectionRows(section: ViewSection, columnCount: number): Row[] {
       key: `${id}/${index}`,
       sectionTitle: title,
       cards,
-      columnSpans: getColumnSpans(cards, columnCount),
+      ...layOutCards(cards, columnCount),
     }));
   return title ? [{ type: 'header', key: id, title, icon, readingEntityIds }, ...cardRows] : cardRows;
 }

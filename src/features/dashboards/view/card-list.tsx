@@ -56,6 +56,7 @@ const RowView = memo(function RowView({ row, onOpen, onRepoint }: RowViewProps):
           />
         </View>
       ))}
+      {row.emptyColumnCount > 0 && <View style={getCellStyle(row.emptyColumnCount)} />}
     </View>
   );
 }, hasSameProps);
