@@ -28,6 +28,8 @@ export interface ButtonProps {
   icon?: string;
   /** For the main action of a screen. */
   isLarge?: boolean;
+  /** Shares the width of a `ButtonRow` equally. At a large font size, such buttons stack on a phone. */
+  isEqualWidth?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +41,7 @@ export function Button({
   variant = 'filled',
   icon,
   isLarge,
+  isEqualWidth,
   isDisabled,
   isBusy,
   style,
@@ -55,6 +58,7 @@ export function Button({
       style={[
         styles.button,
         isLarge && styles.large,
+        isEqualWidth && (hasLargeFont ? styles.largeFontEqualWidth : styles.equalWidth),
         { backgroundColor: fill },
         outline,
         isDisabled && DISABLED_STYLE,
@@ -72,9 +76,6 @@ export function Button({
     </Touchable>
   );
 }
-
-/** Makes the buttons of a `ButtonRow` share its width. */
-export const EQUAL_BUTTON_STYLE = { flexGrow: 1, flexBasis: 130 } as const;
 
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.buttonRow}>{children}</View>;
@@ -130,6 +131,8 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   large: { minHeight: LARGE_BUTTON_HEIGHT },
+  equalWidth: { flexGrow: 1, flexBasis: 130 },
+  largeFontEqualWidth: { flexGrow: 1, flexBasis: 260 },
   label: { flexShrink: 1 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   iconButton: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },

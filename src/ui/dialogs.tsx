@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Button, ButtonRow, EQUAL_BUTTON_STYLE } from './button';
+import { Button, ButtonRow } from './button';
 import { ListRow, type ListRowProps } from './list';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -25,13 +25,13 @@ export function ConfirmSheet({
     <Sheet title={title} onDismiss={() => onClose()}>
       {message && <Text isSecondary>{message}</Text>}
       <ButtonRow>
-        <Button isLarge variant="neutral" label={cancelLabel} onPress={() => onClose()} style={EQUAL_BUTTON_STYLE} />
+        <Button isLarge isEqualWidth variant="neutral" label={cancelLabel} onPress={() => onClose()} />
         <Button
           isLarge
+          isEqualWidth
           variant={isDestructive ? 'danger' : 'filled'}
           label={confirmLabel}
           onPress={() => onClose(true)}
-          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </Sheet>

@@ -6,6 +6,7 @@ import { useTheme } from './theme';
 export type { FocusPriority };
 
 const RING_WIDTH = 3;
+const HIGH_CONTRAST_RING_WIDTH = 5;
 
 const FocusScopeContext = createContext<FocusScope | null>(null);
 const FocusPriorityContext = createContext<FocusPriority>('normal');
@@ -70,16 +71,17 @@ export function useTvFocus({ canRequest, hasAutoFocus }: { canRequest: boolean; 
  * view because Android draws an outline below the children.
  */
 export function FocusRing({ shape }: { shape: StyleProp<ViewStyle> }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isHighContrast } = useTheme();
+  const borderWidth = isHighContrast ? HIGH_CONTRAST_RING_WIDTH : RING_WIDTH;
   const { borderRadius = 0 } = StyleSheet.flatten(shape) ?? {};
   return (
     <>
-      <View style={[styles.ring, { borderRadius, borderWidth: RING_WIDTH + 2, borderColor: colors.page }]} />
-      <View testID="focus-ring" style={[styles.ring, { borderRadius, borderColor: colors.text }]} />
+      <View style={[styles.ring, { borderRadius, borderWidth: borderWidth + 2, borderColor: colors.page }]} />
+      <View testID="focus-ring" style={[styles.ring, { borderRadius, borderWidth, borderColor: colors.focusRing }]} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderWidth: RING_WIDTH, pointerEvents: 'none' },
+  ring: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

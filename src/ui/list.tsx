@@ -115,7 +115,8 @@ export function ListRow({
     <>
       <RowContent {...content} />
       {hasChevron && <Icon name="chevron-right" color={colors.secondaryText} />}
-      {isSelected && <Icon name="check" color={colors.primary} />}
+      {isSelected === true && <Icon name="radiobox-marked" color={colors.primary} />}
+      {isSelected === false && <Icon name="radiobox-blank" color={colors.secondaryText} />}
     </>
   );
   return (

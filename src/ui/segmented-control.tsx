@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useLayout } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { MIN_TARGET_SIZE, RADIUS } from './tokens';
+import { type ColorPair, MIN_TARGET_SIZE, RADIUS } from './tokens';
 import { Touchable } from './touchable';
+
+/** The characters of all labels that fit one row of a phone at a large font size. */
+const MAX_ROW_CHARACTER_COUNT = 16;
 
 export interface SegmentedControlProps<T> {
   label: string;
@@ -22,9 +26,21 @@ export function SegmentedControl<T>({
   isDisabled,
   style,
 }: SegmentedControlProps<T>): ReactNode {
-  const { colors, outline } = useTheme();
+  const { colors, outline, isDark, isHighContrast, hasLargeFont } = useTheme();
+  const { hasRail } = useLayout();
+  const characterCount = options.reduce((sum, option) => sum + option.label.length, 0);
+  const isStacked = hasLargeFont && !hasRail && characterCount > MAX_ROW_CHARACTER_COUNT;
+  // The card colour stands out from the track only in the light palette.
+  const selection: ColorPair =
+    isDark || isHighContrast
+      ? { fill: colors.primary, text: colors.onPrimary }
+      : { fill: colors.card, text: colors.text };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.raised }, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isStacked && styles.row, { backgroundColor: colors.raised }, outline, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,8 +53,8 @@ export function SegmentedControl<T>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.card, ...outline }]}>
-              <Text variant="label" isSecondary={!isSelected} isCentered>
+            <View style={[styles.segment, isSelected && { backgroundColor: selection.fill }]}>
+              <Text variant="label" color={isSelected ? selection.text : colors.secondaryText} isCentered>
                 {option.label}
               </Text>
             </View>
@@ -50,8 +66,9 @@ export function SegmentedControl<T>({
 }
 
 const styles = StyleSheet.create({
-  // At a large font size, the options wrap instead of breaking their words.
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: MIN_TARGET_SIZE / 2 },
+  track: { borderRadius: MIN_TARGET_SIZE / 2 + 2 },
+  // Options that do not fit wrap instead of breaking their words.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
     flexGrow: 1,
     flexShrink: 1,

@@ -47,7 +47,7 @@ export function Snackbar(props: SnackbarProps): ReactNode {
       duration={isTv ? TV_DURATION_MS : DURATION_MS}
       action={action && !isTv ? { ...action, contentStyle: { minHeight: MIN_TARGET_SIZE } } : undefined}
       onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isTv && styles.tvWrapper]}
       // The focus ring has the colour of the inverse surface.
       style={[styles.snackbar, isTv && [{ backgroundColor: colors.raised }, outline]]}
     >
@@ -58,6 +58,8 @@ export function Snackbar(props: SnackbarProps): ReactNode {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: 560, alignSelf: 'center' },
+  // Beside the centre of the screen, where a detail screen shows its state. The width includes the overscan.
+  tvWrapper: { maxWidth: 376, alignSelf: 'flex-end' },
   snackbar: { borderRadius: RADIUS.field },
   tvContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.margin },
   tvMessage: { flex: 1 },

@@ -27,6 +27,7 @@ function listColorPairs(palette) {
     ...toneEntries.map(([name, tone]) => [`${name} on its fill`, tone.text, tone.fill]),
     ['onPrimary on primary', palette.onPrimary, palette.primary],
     ['onPrimaryContainer on primaryContainer', palette.onPrimaryContainer, palette.primaryContainer],
+    ['focusRing on page', palette.focusRing, palette.page],
     ['the snackbar action', palette.primaryContainer, palette.text],
   ];
 }

@@ -16,6 +16,8 @@ export interface Palette {
   onPrimary: string;
   primaryContainer: string;
   onPrimaryContainer: string;
+  /** In high contrast its hue differs from the outlines, which have the colour of text. */
+  focusRing: string;
   scrim: string;
   tones: Record<Tone, ColorPair>;
 }
@@ -31,6 +33,7 @@ export const LIGHT_PALETTE: Palette = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#CBE6FF',
   onPrimaryContainer: '#00344C',
+  focusRing: '#15191E',
   scrim: '#15191E80',
   tones: {
     neutral: { fill: '#E9EDF2', text: '#525B66' },
@@ -56,6 +59,7 @@ export const DARK_PALETTE: Palette = {
   onPrimary: '#00344C',
   primaryContainer: '#0B4A6B',
   onPrimaryContainer: '#CBE6FF',
+  focusRing: '#E4E8ED',
   scrim: '#000000B3',
   tones: {
     neutral: { fill: '#272D35', text: '#A3ACB8' },
@@ -81,6 +85,7 @@ export const HIGH_CONTRAST_LIGHT_PALETTE: Palette = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#B5DCFF',
   onPrimaryContainer: '#000000',
+  focusRing: '#0026E6',
   scrim: '#000000B3',
   tones: {
     neutral: { fill: '#FFFFFF', text: '#000000' },
@@ -106,6 +111,7 @@ export const HIGH_CONTRAST_DARK_PALETTE: Palette = {
   onPrimary: '#000000',
   primaryContainer: '#00405F',
   onPrimaryContainer: '#FFFFFF',
+  focusRing: '#FFE600',
   scrim: '#000000D9',
   tones: {
     neutral: { fill: '#000000', text: '#FFFFFF' },

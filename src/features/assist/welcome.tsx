@@ -11,6 +11,7 @@ export function Welcome({ isCompact }: { isCompact: boolean }): ReactNode {
   if (!hasLargeFont) {
     return (
       <EmptyState
+        isCompactOnTv
         icon="microphone"
         size={isCompact ? 100 : 170}
         satelliteIcons={isCompact ? [] : ['lightbulb', 'thermometer', 'timer-outline', 'roller-shade']}

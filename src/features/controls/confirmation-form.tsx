@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Confirmation } from '../../actions/action';
 import { getServiceLabel } from '../../entities';
-import { Button, ButtonRow, EQUAL_BUTTON_STYLE, Keypad, TextField } from '../../ui';
+import { Button, ButtonRow, Keypad, TextField } from '../../ui';
 
 export interface ConfirmationFormProps {
   confirmation: Confirmation;
@@ -24,13 +24,13 @@ export function ConfirmationForm({
         <TextField autoFocus secureTextEntry autoComplete="off" label="Code" value={code} onChangeText={setCode} />
       )}
       <ButtonRow>
-        <Button isLarge variant="neutral" label="Cancel" onPress={onCancel} style={EQUAL_BUTTON_STYLE} />
+        <Button isLarge isEqualWidth variant="neutral" label="Cancel" onPress={onCancel} />
         <Button
           isLarge
+          isEqualWidth
           label={getServiceLabel(call)}
           isDisabled={codeFormat !== null && code === ''}
           onPress={() => onConfirm(code)}
-          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </>

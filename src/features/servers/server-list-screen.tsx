@@ -90,7 +90,7 @@ export function ServerListScreen(): ReactNode {
   if (allConnections.length === 0) return <NoServerPage />;
   return (
     <Screen title="Servers" footer={<AddServerButton />}>
-      <Section footnote="The app shows the ticked home. Alerts, widgets and tags keep working for all of them.">
+      <Section footnote="The app shows the selected home. Alerts, widgets and tags keep working for all of them.">
         {allConnections.map((connection) => (
           <ServerScopeContext key={connection.serverId} value={connection}>
             <ServerRow isSelected={connection === selectedConnection} />

@@ -9,7 +9,6 @@ import {
   Button,
   ButtonRow,
   EmptyState,
-  EQUAL_BUTTON_STYLE,
   Screen,
   Section,
   SectionTitle,
@@ -50,12 +49,12 @@ export function ConnectionLogScreen(): ReactNode {
     <ButtonRow>
       <Button
         isLarge
+        isEqualWidth
         variant="tonal"
         label="Share text"
-        style={EQUAL_BUTTON_STYLE}
         onPress={() => shareReport((text) => settings.shareText(text))}
       />
-      <Button isLarge label="Share file" style={EQUAL_BUTTON_STYLE} onPress={() => shareReport(shareFile)} />
+      <Button isLarge isEqualWidth label="Share file" onPress={() => shareReport(shareFile)} />
     </ButtonRow>
   );
   const header = (

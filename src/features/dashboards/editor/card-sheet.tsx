@@ -1,19 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDomain } from '../../../entities';
-import {
-  Button,
-  ButtonRow,
-  EQUAL_BUTTON_STYLE,
-  Inert,
-  ListRow,
-  Notice,
-  RADIUS,
-  Sheet,
-  SPACING,
-  Text,
-  useTheme,
-} from '../../../ui';
+import { Button, ButtonRow, Inert, ListRow, Notice, RADIUS, Sheet, SPACING, Text, useTheme } from '../../../ui';
 import { EntityCard } from '../cards/entity-card';
 import { getMinColumnSpan } from '../layout/rows';
 import { getCardKinds } from '../store/card-kinds';
@@ -85,13 +73,13 @@ export function CardSheet({ row, actions, onClose }: CardSheetProps): ReactNode 
         </>
       )}
       <ButtonRow>
-        <Button isLarge variant="danger" label="Remove card" onPress={removeCard} style={EQUAL_BUTTON_STYLE} />
+        <Button isLarge isEqualWidth variant="danger" label="Remove card" onPress={removeCard} />
         <Button
           isLarge
+          isEqualWidth
           variant={isGone ? 'filled' : 'tonal'}
           label="Change device"
           onPress={() => void actions.pickEntity(card)}
-          style={EQUAL_BUTTON_STYLE}
         />
       </ButtonRow>
     </Sheet>

@@ -4,17 +4,7 @@ import { type ReactNode, useMemo, useRef, useState, useSyncExternalStore } from 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../../runtime/context';
 import { useObservable } from '../../../runtime/hooks';
-import {
-  Button,
-  ButtonRow,
-  EQUAL_BUTTON_STYLE,
-  EmptyState,
-  IconButton,
-  navigateBack,
-  Screen,
-  SPACING,
-  useOverlays,
-} from '../../../ui';
+import { Button, ButtonRow, EmptyState, IconButton, navigateBack, Screen, SPACING, useOverlays } from '../../../ui';
 import { ServerScope } from '../../controls';
 import { countCards, type Dashboard } from '../store/records';
 import { AdminGate } from './admin-gate';
@@ -83,19 +73,13 @@ function Editor({ dashboard }: { dashboard: Dashboard }): ReactNode {
       }
       footer={
         <ButtonRow>
+          <Button isLarge isEqualWidth variant="tonal" label="Add section" onPress={() => void addSection()} />
           <Button
             isLarge
-            variant="tonal"
-            label="Add section"
-            onPress={() => void addSection()}
-            style={EQUAL_BUTTON_STYLE}
-          />
-          <Button
-            isLarge
+            isEqualWidth
             variant={rows.length === 0 ? 'neutral' : 'filled'}
             label="Show on Home"
             onPress={() => void showOnHome()}
-            style={EQUAL_BUTTON_STYLE}
           />
         </ButtonRow>
       }
