@@ -1,15 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { type Binding, MAX_LABEL_LENGTH } from '../../actions/binding';
+import type { Binding } from '../../actions/binding';
 import { getDomain, getDomainIcon, presentEntity } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useEntity, useHome, useServer } from '../../runtime/hooks';
 import { ListRow, useOverlays } from '../../ui';
+import { validateLabel } from '../bindings';
 import { useRemoveFavourite } from './use-remove-favourite';
-
-function validateLabel(label: string): string | undefined {
-  if (label === '') return 'Enter a label.';
-  return label.length > MAX_LABEL_LENGTH ? `Use at most ${MAX_LABEL_LENGTH} characters.` : undefined;
-}
 
 /** Needs the favourite's server in scope. */
 export function FavouriteRow({ favourite, hasServerName }: { favourite: Binding; hasServerName: boolean }): ReactNode {

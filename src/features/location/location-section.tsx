@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../entities';
 import { findActiveZone } from '../../hub/location';
 import { useRuntime } from '../../runtime/context';
 import { useNowMs, useObservable, useSelector } from '../../runtime/hooks';
 import { Icon, Notice, Section, SegmentedControl, Text, useOverlays } from '../../ui';
 import { PermissionHint } from '../permissions';
-import { formatSentTime } from '../sensors';
 import { getCurrentZones, type LocationMode, type LocationSetting } from './location-setting';
 
 const MODE_OPTIONS = [
@@ -41,7 +41,7 @@ function PositionRow({ setting }: { setting: LocationSetting }): ReactNode {
         {label}
       </Text>
       <Text variant="state" isSecondary>
-        {setting.sent ? `Sent ${formatSentTime(setting.sent.timeMs, nowMs)}` : 'Not sent yet'}
+        {setting.sent ? `Sent ${formatTimeAgo(nowMs - setting.sent.timeMs)}` : 'Not sent yet'}
       </Text>
     </View>
   );

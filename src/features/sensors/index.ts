@@ -1,2 +1,1 @@
-export { formatSentTime } from './format-sent-time';
 export { SensorSection } from './sensor-section';

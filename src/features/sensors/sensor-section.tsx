@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../entities';
 import type { SensorState } from '../../hub/sensors';
 import { useRuntime } from '../../runtime/context';
 import { useNowMs, useObservable } from '../../runtime/hooks';
 import { Section, SPACING, SwitchRow, useOverlays } from '../../ui';
 import { PermissionHint } from '../permissions';
-import { formatSentTime } from './format-sent-time';
 import { PHONE_SENSORS, type PhoneSensor } from './phone-sensors';
 import type { SensorSetting } from './sensor-setting';
 
@@ -23,7 +23,7 @@ function describeSensor({ sensor, setting, state, isSupported, nowMs }: SensorRo
   const shownState = state === undefined ? setting?.latest?.state : state;
   const valueText = shownState === undefined || shownState === null ? null : sensor.formatState(shownState, locale);
   if (!setting?.isEnabled) return sensor.permissionText?.request ?? valueText ?? 'Unknown';
-  const sentText = setting.sent ? `sent ${formatSentTime(setting.sent.timeMs, nowMs)}` : 'not sent yet';
+  const sentText = setting.sent ? `sent ${formatTimeAgo(nowMs - setting.sent.timeMs)}` : 'not sent yet';
   return `${valueText ?? 'Unknown'} · ${sentText}`;
 }
 

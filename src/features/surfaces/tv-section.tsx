@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../common/error-messages';
 import { canControl } from '../../connection/connection-status';
@@ -7,7 +6,7 @@ import { fetchDevices, type HubDevice } from '../../hub/devices';
 import { TV_MODEL_SUFFIX } from '../../hub/registration';
 import { useConnection, useConnectionStatus } from '../../runtime/hooks';
 import { ButtonListRow, ListRow, Section } from '../../ui';
-import { useHubQuery } from '../controls';
+import { openSignIn, useHubQuery } from '../controls';
 
 async function fetchTvs(connection: ServerConnection): Promise<HubDevice[]> {
   const devices = await fetchDevices(connection);
@@ -34,13 +33,12 @@ function TvRows(): ReactNode {
     return <ListRow icon="cloud-off-outline" title="Your hub is offline" subtitle="Your TVs appear when it is back." />;
   }
   if (!canControl(status)) {
-    const openSignIn = (): void => router.push({ pathname: '/servers/sign-in', params: { serverId } });
     return (
       <ButtonListRow
         icon="account-lock-outline"
         title="You are signed out"
         subtitle="Sign in to see your TVs."
-        button={{ label: 'Sign in', onPress: openSignIn }}
+        button={{ label: 'Sign in', onPress: () => openSignIn(serverId) }}
       />
     );
   }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTimeAgo } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useNowMs, useObservable, useServer } from '../../runtime/hooks';
 import { Notice, Section, SPACING, SwitchRow, useOverlays } from '../../ui';
-import { formatSentTime } from '../sensors';
 import type { SensorSetting } from '../sensors/service';
 import { WATCH_SENSORS, type WatchSensor } from '../watch/service';
 import { NotIncludedRow, StatusRow } from './status-row';
@@ -14,7 +14,7 @@ function describeSensor(sensor: WatchSensor, setting: SensorSetting | undefined,
   if (!setting.latest) {
     return sensor.needsWatchPermission ? 'Open the watch app to allow it' : 'Open the watch app to start';
   }
-  const sentText = setting.sent ? `sent ${formatSentTime(setting.sent.timeMs, nowMs)}` : 'not sent yet';
+  const sentText = setting.sent ? `sent ${formatTimeAgo(nowMs - setting.sent.timeMs)}` : 'not sent yet';
   return `${setting.latest.state} ${sensor.unit} · ${sentText}`;
 }
 
