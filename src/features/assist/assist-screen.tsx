@@ -56,7 +56,7 @@ export function AssistScreen(): ReactNode {
 
   function showOptions(): void {
     const systemAssistantItem = {
-      title: "Use as the phone's assistant",
+      title: 'Use as the default assistant',
       subtitle: 'Choose Home Companion in the system settings',
       icon: 'cellphone-cog',
       onPress: () => void runReportingErrors(() => platform.assist.openAssistantSettings()),

@@ -129,5 +129,5 @@ export function AutomationsScreen(): ReactNode {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap },
   header: { paddingBottom: SPACING.gap, gap: SPACING.gap },
-  list: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.margin },
+  list: { flexGrow: 1, paddingHorizontal: SPACING.margin, paddingBottom: SPACING.margin },
 });

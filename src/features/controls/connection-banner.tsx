@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { getCodeMessage } from '../../common/error-messages';
 import type { ConnectionStatus } from '../../connection/connection-status';
-import { formatAge } from '../../entities';
+import type { ServerConnection } from '../../connection/server-connection';
+import { formatTimeAgo } from '../../entities';
 import { useRuntime } from '../../runtime/context';
 import { useConnection, useConnectionStatus, useNowMs } from '../../runtime/hooks';
 import { Notice } from '../../ui';
@@ -11,12 +12,8 @@ import { openSignIn } from './open-sign-in';
 
 type OfflineStatus = Extract<ConnectionStatus, { state: 'offline' }>;
 
-const OFFLINE_TITLE = 'Offline – showing last known state';
-
 function describeUpdate(lastOnlineMs: number | null, nowMs: number): string {
-  if (lastOnlineMs === null) return 'Not connected yet';
-  const age = formatAge(nowMs - lastOnlineMs);
-  return age === 'now' ? 'Updated just now' : `Updated ${age} ago`;
+  return lastOnlineMs === null ? 'Not connected yet' : `Updated ${formatTimeAgo(nowMs - lastOnlineMs)}`;
 }
 
 function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus }): ReactNode {
@@ -24,6 +21,7 @@ function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus
   const connection = useConnection();
   const nowMs = useNowMs(1_000);
   const { serverId } = connection;
+  const lastOnlineMs = connection.getLastOnlineMs();
 
   async function allowLocalNetwork(): Promise<void> {
     if (await permissions.request('localNetwork')) connection.reconnect();
@@ -33,7 +31,7 @@ function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus
   const notice = {
     kind: 'warning',
     icon: 'cloud-off-outline',
-    title: OFFLINE_TITLE,
+    title: lastOnlineMs === null ? 'Offline' : 'Offline – showing last known state',
     message: getCodeMessage(cause),
   } as const;
   const retryAction = { label: 'Retry', onPress: () => connection.reconnect() };
@@ -56,11 +54,7 @@ function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus
       const retryText =
         retryAtMs === null ? 'retrying…' : `retrying in ${Math.max(1, Math.floor((retryAtMs - nowMs) / 1000))} s`;
       return (
-        <Notice
-          {...notice}
-          message={`${describeUpdate(connection.getLastOnlineMs(), nowMs)} · ${retryText}`}
-          action={retryAction}
-        />
+        <Notice {...notice} message={`${describeUpdate(lastOnlineMs, nowMs)} · ${retryText}`} action={retryAction} />
       );
     }
     default:
@@ -68,7 +62,7 @@ function OfflineNotice({ status: { cause, retryAtMs } }: { status: OfflineStatus
   }
 }
 
-function renderNotice(status: ConnectionStatus, serverId: string): ReactNode {
+function renderNotice(status: ConnectionStatus, connection: ServerConnection): ReactNode {
   if (status.state === 'offline') return <OfflineNotice status={status} />;
   if (status.state === 'authFailed' || status.state === 'signedOut') {
     return (
@@ -76,8 +70,8 @@ function renderNotice(status: ConnectionStatus, serverId: string): ReactNode {
         kind={status.state === 'authFailed' ? 'error' : 'warning'}
         icon="account-lock-outline"
         title={status.state === 'authFailed' ? 'Your session has ended' : 'You are signed out'}
-        message="Showing last known state"
-        action={{ label: 'Sign in', onPress: () => openSignIn(serverId) }}
+        message={connection.getLastOnlineMs() === null ? 'Sign in to see your home' : 'Showing last known state'}
+        action={{ label: 'Sign in', onPress: () => openSignIn(connection.serverId) }}
       />
     );
   }
@@ -89,6 +83,6 @@ function renderNotice(status: ConnectionStatus, serverId: string): ReactNode {
 
 /** Explains why the server in scope is not live, and offers the way on. Renders nothing while all is well. */
 export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
-  const notice = renderNotice(useConnectionStatus(), useConnection().serverId);
+  const notice = renderNotice(useConnectionStatus(), useConnection());
   return notice && <View style={style}>{notice}</View>;
 }

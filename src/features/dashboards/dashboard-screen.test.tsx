@@ -205,6 +205,17 @@ test('an unreachable hub without a cache has an empty state', async () => {
   expect(await screen.findByText('Nothing to show yet')).toBeOnTheScreen();
 });
 
+test('the offline banner promises no last known state without a cache', async () => {
+  const { hub, phone } = await openHome();
+  await hub.stop();
+  await screen.findByText('Offline – showing last known state');
+
+  phone.connection.clearCache();
+  await act(() => phone.platform.scheduler.advance(1_000));
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
+
 test('search finds a configuration entity and switches it', async () => {
   const { hub } = await openHome('admin', '/search');
 

@@ -115,7 +115,12 @@ function DeviceDetails({ device }: { device: HubDevice }): ReactNode {
             <GroupHeading title={item.key} count={item.count} />
           ) : (
             <GroupedRow isFirst={item.isFirst} isLast={item.isLast}>
-              <EntityRow hasChevron entityId={item.key} onPress={() => router.push(`/entity/${item.key}`)} />
+              <EntityRow
+                hasChevron
+                entityId={item.key}
+                impliedAreaId={device.areaId}
+                onPress={() => router.push(`/entity/${item.key}`)}
+              />
             </GroupedRow>
           )
         }

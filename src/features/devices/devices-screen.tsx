@@ -130,6 +130,6 @@ export function DevicesScreen(): ReactNode {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap },
   header: { gap: SPACING.gap },
-  list: { paddingHorizontal: SPACING.margin, paddingBottom: 24 },
-  empty: { paddingTop: SPACING.margin },
+  list: { flexGrow: 1, paddingHorizontal: SPACING.margin, paddingBottom: 24 },
+  empty: { flexGrow: 1, paddingTop: SPACING.margin },
 });

@@ -7,14 +7,22 @@ export interface EntityRowProps extends Omit<ListRowProps, 'title' | 'subtitle' 
   entityId: string;
   /** The name to show when the entity no longer exists. */
   fallbackName?: string;
+  /** The area that the screen already names. The row names only another one. */
+  impliedAreaId?: string | null;
 }
 
 /** A live list row with an entity's icon, name, state and area. */
-export function EntityRow({ entityId, fallbackName = entityId, ...rowProps }: EntityRowProps): ReactNode {
+export function EntityRow({
+  entityId,
+  fallbackName = entityId,
+  impliedAreaId,
+  ...rowProps
+}: EntityRowProps): ReactNode {
   const entity = useEntity(entityId);
   const home = useHome();
   if (!entity) return <ListRow {...rowProps} icon="help" title={fallbackName} subtitle="No longer on your hub" />;
   const { icon, tone, summary } = presentEntity(entity, home);
-  const subtitle = [summary, home.getArea(entityId)?.name].filter(Boolean).join(' · ');
+  const area = home.getArea(entityId);
+  const subtitle = [summary, area?.id !== impliedAreaId && area?.name].filter(Boolean).join(' · ');
   return <ListRow {...rowProps} icon={icon} tone={tone} title={entity.friendlyName} subtitle={subtitle} />;
 }

@@ -48,7 +48,7 @@ function MissingEntity({ onClose }: Pick<EntityDetailProps, 'onClose'>): ReactNo
   return (
     <EmptyState
       icon={canControl ? 'help' : 'cloud-off-outline'}
-      title={canControl ? 'No longer on your hub' : 'Not saved on this phone'}
+      title={canControl ? 'No longer on your hub' : 'Not available offline'}
       message={
         canControl
           ? 'This device was removed, disabled or given a new ID.'

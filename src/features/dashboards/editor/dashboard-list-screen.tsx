@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useRuntime } from '../../../runtime/context';
 import { useConnection, useObservable, useSelector } from '../../../runtime/hooks';
 import { EmptyState, IconButton, ListRow, moveItem, ReorderableRow, Screen, Section, useOverlays } from '../../../ui';
-import { ServerScope } from '../../controls';
+import { ConnectionBanner, ServerScope } from '../../controls';
 import { countCards, type Dashboard } from '../store/records';
 import { AdminGate } from './admin-gate';
 import { ShareNotice } from './share-notice';
@@ -45,7 +45,8 @@ function DashboardList(): ReactNode {
 
   return (
     <Screen title="Dashboards">
-      <ShareNotice />
+      <ConnectionBanner />
+      <ShareNotice hasConnectionBanner />
       {list.length === 0 ? (
         <EmptyState
           icon="view-dashboard-outline"

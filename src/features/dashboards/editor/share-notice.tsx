@@ -9,11 +9,13 @@ import { Notice } from '../../../ui';
 export interface ShareNoticeProps {
   /** Limits the notice to one dashboard. */
   dashboardId?: string;
+  /** A `ConnectionBanner` on the same screen offers the way to reconnect. */
+  hasConnectionBanner?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Appears while a change of a shared dashboard cannot reach the hub in scope. */
-export function ShareNotice({ dashboardId, style }: ShareNoticeProps): ReactNode {
+export function ShareNotice({ dashboardId, hasConnectionBanner, style }: ShareNoticeProps): ReactNode {
   const { dashboards } = useRuntime();
   const connection = useConnection();
   const { serverId } = connection;
@@ -25,6 +27,7 @@ export function ShareNotice({ dashboardId, style }: ShareNoticeProps): ReactNode
     ),
   );
   if (!hasPendingChange || (isConnected && !error)) return null;
+  const retryAction = { label: 'Retry', onPress: () => connection.reconnect() };
   return (
     <View style={style}>
       <Notice
@@ -32,7 +35,7 @@ export function ShareNotice({ dashboardId, style }: ShareNoticeProps): ReactNode
         icon="cloud-upload-outline"
         title="Your household doesn't have your changes yet"
         message={isConnected ? getErrorMessage(error) : 'They are saved here, and will be sent when your hub is back.'}
-        action={{ label: 'Retry', onPress: () => connection.reconnect() }}
+        action={isConnected || !hasConnectionBanner ? retryAction : undefined}
       />
     </View>
   );

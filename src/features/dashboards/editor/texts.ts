@@ -18,7 +18,7 @@ export function formatCount(count: number, noun: string): string {
 }
 
 export function describeDashboard({ isShared }: Dashboard, cardCount: number): string {
-  return `${formatCount(cardCount, 'card')} · ${isShared ? 'Shared' : 'This phone'}`;
+  return `${formatCount(cardCount, 'card')} · ${isShared ? 'Shared' : 'Not shared'}`;
 }
 
 export function formatSectionTitle(section: { title: string }): string {

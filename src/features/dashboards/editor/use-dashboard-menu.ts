@@ -27,7 +27,7 @@ export function useDashboardMenu(onDeleted?: () => void): (dashboard: Dashboard)
       title: `Delete ${dashboard.title}?`,
       message: dashboard.isShared
         ? "It disappears for your household too. This can't be undone."
-        : "Its cards are removed from this phone. This can't be undone.",
+        : "Its cards are removed. This can't be undone.",
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -37,7 +37,7 @@ export function useDashboardMenu(onDeleted?: () => void): (dashboard: Dashboard)
   function getShareItem(dashboard: Dashboard): MenuItem {
     const onPress = (): void => void runReportingErrors(() => dashboards.setShared(dashboard, !dashboard.isShared));
     if (dashboard.isShared) {
-      return { title: 'Stop sharing', subtitle: 'It stays on this phone', icon: 'account-off-outline', onPress };
+      return { title: 'Stop sharing', subtitle: 'Only you keep it', icon: 'account-off-outline', onPress };
     }
     return {
       title: 'Share with household',

@@ -39,7 +39,7 @@ function PlaceholderContent({ dashboard, isEmpty, columnCount }: DashboardPlaceh
       <EmptyState
         icon="cloud-off-outline"
         title="Nothing to show yet"
-        message="Your devices appear once this phone has reached your hub."
+        message="Your devices appear once the app has reached your hub."
         action={{ label: 'Check server settings', onPress: () => router.push(`/servers/${connection.serverId}`) }}
       />
     );

@@ -52,7 +52,7 @@ function LiveStream({ address, onError }: { address: HubAddress; onError(message
       uri={address.url + path}
       headers={getCustomHeaders(address)}
       style={styles.video}
-      onError={() => onError('The video stopped, or this phone cannot play its format.')}
+      onError={() => onError('The video stopped, or its format cannot be played here.')}
     />
   );
 }
