@@ -12,6 +12,16 @@ export const ENDPOINT_TIMEOUT_MS = 5_000;
 /** An endpoint that may receive credentials. */
 export type TrustedAddress = Endpoint & HubAddress;
 
+/** A pooled connection that the hub has closed fails one POST, which Android's HTTP client is set never to repeat. */
+async function repeatOnceIfUnreachable<T>(signal: AbortSignal, runAttempt: () => Promise<T>): Promise<T> {
+  try {
+    return await runAttempt();
+  } catch (error) {
+    if (signal.aborted || !hasErrorCode(error, 'unreachable')) throw error;
+    return runAttempt();
+  }
+}
+
 /** Decides which of one server's endpoints a request may use. */
 export class HubAccess {
   /** The network on which each http URL passed the identity challenge. */
@@ -84,8 +94,10 @@ export class HubAccess {
     for (const endpoint of this.getEndpoints(prefersLastWorking)) {
       try {
         const timeout = { scheduler: platform.scheduler, timeoutMs: ENDPOINT_TIMEOUT_MS, signal };
-        const result = await runWithTimeout(timeout, async (attemptSignal) =>
-          operation(await this.verifyEndpoint(endpoint, attemptSignal), attemptSignal),
+        const result = await runWithTimeout(timeout, (attemptSignal) =>
+          repeatOnceIfUnreachable(attemptSignal, async () =>
+            operation(await this.verifyEndpoint(endpoint, attemptSignal), attemptSignal),
+          ),
         );
         this.lastWorkingUrl = endpoint.url;
         return result;

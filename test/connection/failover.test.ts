@@ -128,3 +128,12 @@ test('explains a denied local network permission', async () => {
   await phone.waitForStatus({ state: 'offline', cause: 'localNetworkDenied' });
   expect(phone.connection.session.get()).toBeNull();
 });
+
+test('repeats a read once when its connection fails', async () => {
+  const phone = await startPhone(await startFakeHub());
+  jest.spyOn(phone.platform.transport, 'fetch').mockRejectedValueOnce(new TypeError('unexpected end of stream'));
+
+  const reply = await phone.connection.webhook.send({ type: 'get_config' });
+
+  expect(reply).toMatchObject({ location_name: 'Home' });
+});
