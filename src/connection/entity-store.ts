@@ -22,8 +22,9 @@ export class EntityStore {
   readonly onEntityChange = new Emitter<string>();
   /** Emits after a complete snapshot, and when entities are added or removed. Any state may have changed. */
   readonly onBulkChange = new Emitter();
-  /** Emits the id of an entity that got its first listener, or `all` for `observeAll`. */
+  /** Emits the id of an entity that got its first listener. */
   readonly onObserve = new Emitter<string>();
+  readonly onObserveAll = new Emitter();
   private readonly states: CachedMap<StoredState>;
   private readonly predictedStates = new Map<string, EntityState>();
   private readonly emitters = new Map<string, Emitter>();
@@ -67,7 +68,7 @@ export class EntityStore {
   /** Keeps every sensor live until the returned function is called, for a screen that reads the whole home. */
   observeAll(): Unsubscribe {
     this.allObserverCount += 1;
-    this.onObserve.emit('all');
+    this.onObserveAll.emit();
     return () => void (this.allObserverCount -= 1);
   }
 

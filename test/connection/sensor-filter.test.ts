@@ -73,6 +73,32 @@ test('gives a new listener the missed state and the later changes', async () => 
   expect(shownStates).toEqual(['missed', 'later']);
 });
 
+test('updates a sensor while a scroll adds listeners faster than the hub answers', async () => {
+  const { world, clock, entities } = await startFiltering();
+  world.network.getTransferTimeMs = (frame) => (frame.includes('"event":{"a"') ? 150 : 0);
+  entities.subscribe(METER_ID, jest.fn());
+
+  for (let index = 0; index < 5; index++) {
+    entities.subscribe(`sensor.card_${index}`, jest.fn());
+    await clock.runFor(100);
+  }
+
+  expect(entities.get(METER_ID).state).toBe('missed');
+});
+
+test('ends a sensor subscription that a later one replaces', async () => {
+  const { world, clock, entities } = await startFiltering();
+  const [{ subscriptions }] = world.hub.connections;
+  entities.subscribe(METER_ID, jest.fn());
+  await clock.runFor(SETTLING_MS);
+  const subscriptionCount = subscriptions.size;
+
+  entities.subscribe('sensor.other', jest.fn());
+  await clock.runFor(SETTLING_MS);
+
+  expect(subscriptions.size).toBe(subscriptionCount);
+});
+
 test('reports a missed state without a bulk change', async () => {
   const { clock, entities } = await startFiltering();
   const bulkListener = jest.fn();
@@ -107,7 +133,7 @@ test('leaves a malformed sensor id out of the subscription', async () => {
 test.each([
   ['a screen observes all entities', ({ entities }) => entities.observeAll()],
   ['a registry changes', ({ world }) => world.hub.events.fire('entity_registry_updated', {})],
-  ['10 minutes have passed', ({ clock }) => clock.runFor(FILTER_DURATION_MS)],
+  ['5 minutes have passed', ({ clock }) => clock.runFor(FILTER_DURATION_MS)],
 ])('reads every sensor again when %s', async (_, trigger) => {
   const filtering = await startFiltering();
 
