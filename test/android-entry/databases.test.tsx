@@ -43,6 +43,18 @@ test('applies the last change of each row', () => {
   expect(database.getRows('servers')).toEqual([{ key: 'b', value: 'second' }]);
 });
 
+test('leaves the file as it is when a row is equal', () => {
+  const database = openRecords();
+  const rows = [{ table: 'states', key: 'a', value: 'on' }];
+  database.write(rows);
+  const versionQuery = openSecondConnection().prepare('PRAGMA data_version');
+  const version = versionQuery.get();
+
+  database.write(rows);
+
+  expect(versionQuery.get()).toEqual(version);
+});
+
 test('deletes a key from one table only', () => {
   const database = openRecords();
   database.write(['servers', 'tags'].map((table) => ({ table, key: 'a', value: table })));

@@ -18,9 +18,11 @@ const INITIALIZE_SQL = `
   ) WITHOUT ROWID;`;
 
 // Each statement binds all of its rows as one JSON array: SQLite allows 32,766 variables, and each is a native call.
+// An equal row is not written: the first save after a start holds the whole home. SQLite's parser needs `WHERE true`.
 const UPSERT_SQL = `
-  INSERT OR REPLACE INTO entries (table_name, key, value)
-  SELECT item.value ->> 0, item.value ->> 1, item.value ->> 2 FROM json_each(?) AS item`;
+  INSERT INTO entries (table_name, key, value)
+  SELECT item.value ->> 0, item.value ->> 1, item.value ->> 2 FROM json_each(?) AS item WHERE true
+  ON CONFLICT (table_name, key) DO UPDATE SET value = excluded.value WHERE entries.value <> excluded.value`;
 const DELETE_SQL = `
   DELETE FROM entries
   WHERE (table_name, key) IN (SELECT item.value ->> 0, item.value ->> 1 FROM json_each(?) AS item)`;
