@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConnection, useConnectionStatus } from '../../runtime/hooks';
 import { Notice, Screen } from '../../ui';
-import { ServerScope } from '../controls';
+import { ServerScope, openSignIn } from '../controls';
 import { LocationSection } from '../location';
-import { openSignIn } from '../controls';
 import { ServerChips } from '../servers';
 import { SensorSection } from './sensor-section';
 
