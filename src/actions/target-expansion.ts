@@ -1,8 +1,7 @@
 import { isObject } from '../common/parse';
-import { type EntityState, getDomain } from '../entities/entity-state';
+import { type EntityState, getDomain, isEntityId } from '../entities/entity-state';
 import type { ServiceCall } from '../entities/service-call';
 
-const ENTITY_ID_PATTERN = /^[a-z0-9_]+\.[a-z0-9_]+$/;
 const CONTAINER_DOMAINS = ['group', 'scene'];
 /** A group helper of covers is itself a cover, without the device class of its members. */
 const EXPANDED_DOMAINS = [...CONTAINER_DOMAINS, 'cover'];
@@ -45,9 +44,9 @@ function findNamedEntities(call: ServiceCall, source: TargetSource): ExpandedTar
       continue;
     }
     const ids = splitIds(text);
-    entityIds.push(...ids.filter((id) => ENTITY_ID_PATTERN.test(id)));
+    entityIds.push(...ids.filter(isEntityId));
     // `all`, a registry id or a template.
-    if (key === 'entity_id' && !ids.every((id) => ENTITY_ID_PATTERN.test(id))) isComplete = false;
+    if (key === 'entity_id' && !ids.every(isEntityId)) isComplete = false;
   }
   return { entityIds, isComplete };
 }

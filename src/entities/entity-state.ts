@@ -18,6 +18,10 @@ export interface StatePrediction {
   attributes?: Attributes;
 }
 
+export function isEntityId(text: string): boolean {
+  return /^[a-z0-9_]+\.[a-z0-9_]+$/.test(text);
+}
+
 export function getDomain(entityId: string): string {
   return entityId.slice(0, entityId.indexOf('.'));
 }

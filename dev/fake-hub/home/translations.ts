@@ -28,9 +28,15 @@ export const TRANSLATIONS: Record<string, string> = Object.fromEntries(
   ),
 );
 
+/** The hub's names for the fields whose key is not made of plain words. */
+const FIELD_NAMES: Record<string, string> = {
+  brightness_pct: 'Brightness',
+  color_temp_kelvin: 'Color temperature',
+  rgb_color: 'Color',
+};
+
 function formatName(identifier: string): string {
-  const words = identifier.replace(/_pct$/, '').replaceAll('_', ' ');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return identifier.charAt(0).toUpperCase() + identifier.slice(1).replaceAll('_', ' ');
 }
 
 /** The English resources of the translation category `services`. */
@@ -40,7 +46,7 @@ export const SERVICE_TRANSLATIONS: Record<string, string> = Object.fromEntries(
       [`component.${domain}.services.${service}.name`, formatName(service)],
       ...Object.keys(fields).map((field) => [
         `component.${domain}.services.${service}.fields.${field}.name`,
-        formatName(field),
+        FIELD_NAMES[field] ?? formatName(field),
       ]),
     ]),
   ),

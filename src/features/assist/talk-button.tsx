@@ -86,7 +86,7 @@ export function TalkButton({ conversation, phase, pipeline }: TalkButtonProps): 
         </Touchable>
       </View>
       <Text variant="state" isSecondary aria-live="polite">
-        {pipeline ? CAPTIONS[phase] : 'Waiting for your hub'}
+        {pipeline ? CAPTIONS[phase] : 'Not available right now'}
       </Text>
     </View>
   );

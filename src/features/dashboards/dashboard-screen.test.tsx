@@ -216,6 +216,14 @@ test('the offline banner promises no last known state without a cache', async ()
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
+test('search receives the sensors that it does not list yet', async () => {
+  const { phone } = await openHome('admin', '/search');
+
+  await screen.findByLabelText('Search devices');
+
+  expect(phone.connection.entities.isObserved('sensor.added_later')).toBe(true);
+});
+
 test('search finds a configuration entity and switches it', async () => {
   const { hub } = await openHome('admin', '/search');
 

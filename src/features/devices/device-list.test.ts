@@ -61,3 +61,11 @@ test('a change that is no problem does not rebuild the list', async () => {
   await waitUntil(() => expect(entities.get('sensor.front_door_battery')?.state).toBe('63'));
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('the problem tracker keeps sensors without a card live', async () => {
+  const { entities, home } = (await startPhone(await startFakeHub())).connection;
+
+  createProblemTracker(entities, home.get()).subscribe(jest.fn());
+
+  expect(entities.isObserved('sensor.front_door_battery')).toBe(true);
+});

@@ -63,7 +63,7 @@ describe('widgets', () => {
     const { id } = putBinding(runtime, 'actionWidget', LIGHT, { call });
     await renderApp(phone, `/widgets/${id}`);
 
-    await userEvent.paste(await screen.findByLabelText(/^Brightness/), '40');
+    await userEvent.paste(await screen.findByLabelText('Brightness'), '40');
     await pressButton('Save');
 
     await waitUntil(() =>
@@ -76,7 +76,7 @@ describe('widgets', () => {
     const { id } = putBinding(runtime, 'actionWidget', LIGHT, { call: createServiceCall(LIGHT, 'turn_on') });
     await renderApp(phone, `/widgets/${id}`);
 
-    await userEvent.paste(await screen.findByLabelText(/^Brightness/), '140');
+    await userEvent.paste(await screen.findByLabelText('Brightness'), '140');
     await pressButton('Save');
 
     await screen.findByText('Enter 100 or less.');

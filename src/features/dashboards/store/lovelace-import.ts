@@ -1,10 +1,9 @@
 import { isObject } from '../../../common/parse';
-import { getDomain } from '../../../entities';
+import { getDomain, isEntityId } from '../../../entities';
 import { selectCardKind } from './card-kinds';
 import { type CardKind, MAX_TITLE_LENGTH, type SectionDraft } from './records';
 
 const MAX_NESTING_DEPTH = 20;
-const ENTITY_ID_PATTERN = /^[a-z0-9_]+\.[a-z0-9_]+$/;
 const UNKNOWN_TYPE = 'unknown';
 
 /** The Lovelace cards that show entities, each with the kind to prefer over the entity's default. */
@@ -61,7 +60,7 @@ function parseTitle(value: unknown): string {
 function parseEntityId(reference: unknown): string | undefined {
   const value = isObject(reference) ? reference.entity : reference;
   const entityId = typeof value === 'string' ? value.trim().toLowerCase() : '';
-  return ENTITY_ID_PATTERN.test(entityId) ? entityId : undefined;
+  return isEntityId(entityId) ? entityId : undefined;
 }
 
 class ViewConverter {
